@@ -1,0 +1,52 @@
+import { calculateAlcoholGrams, isAlcoholic } from './alcohol';
+import { sumBy } from './collections';
+
+export const UNDO_TIMEOUT_MS = 5000;
+
+/** Builds a complete entry from `values`. Fields that its type does not use become null. */
+export function createEntry(values) {
+  const isDrink = values.type === 'drink';
+  return {
+    id: values.id,
+    eventId: values.eventId,
+    type: values.type,
+    at: values.at,
+    name: values.name,
+    emoji: values.emoji ?? null,
+    volumeMl: isDrink || values.type === 'water' ? values.volumeMl : null,
+    abv: isDrink ? values.abv : null,
+    grams: isDrink ? calculateAlcoholGrams(values) : 0,
+    text: values.text || null,
+    photoUri: values.photoUri ?? null,
+    stickerId: values.stickerId ?? null,
+    updatedAt: values.updatedAt,
+  };
+}
+
+export function getPresetEntryValues({ kind, name, emoji, volumeMl, abv }) {
+  return { type: kind, name, emoji, volumeMl, abv };
+}
+
+/** Sorts oldest first. Entries with equal times keep their order. */
+export function sortEntries(entries) {
+  return entries
+    .map((entry) => ({ entry, timeMs: Date.parse(entry.at) }))
+    .sort((first, second) => first.timeMs - second.timeMs)
+    .map(({ entry }) => entry);
+}
+
+export function filterByType(entries, type) {
+  return entries.filter((entry) => entry.type === type);
+}
+
+export function sumGrams(entries) {
+  return sumBy(filterByType(entries, 'drink'), (entry) => entry.grams);
+}
+
+export function findLatestEntry(entries) {
+  return sortEntries(entries).at(-1);
+}
+
+export function findLatestAlcoholicDrink(entries) {
+  return findLatestEntry(entries.filter(isAlcoholic));
+}

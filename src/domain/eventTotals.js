@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { sumBy } from './collections';
+import { calculateGreenShare } from './pace';
+
+const lastedAnHour = (event) => event.durationMinutes >= 60;
+
+/** Each total counts the event summaries that match its predicate. */
+const PREDICATES = {
+  eventCount: () => true,
+  withinLimitCount: (event) => event.isWithinLimit,
+  correctGuessCount: (event) => event.isGuessCorrect,
+  onTimeCount: (event) => event.isOnTime,
+  allGreenCount: (event) => lastedAnHour(event) && calculateGreenShare(event.segments) === 1,
+  alcoholFreeCount: (event) => lastedAnHour(event) && event.isAlcoholFree,
+  matchedWaterCount: (event) => event.waterCount >= Math.max(1, event.drinkCount),
+  threeWatersCount: (event) => event.waterCount >= 3,
+  withFoodCount: (event) => event.foodCount > 0,
+  ratedCount: ({ ratings }) => Boolean(ratings.fun && ratings.company && ratings.venue),
+  morningRatedCount: ({ ratings }) => ratings.nextMorning !== null,
+  withNotesCount: (event) => event.hasNotes,
+};
+
+function mapTotals(getValue) {
+  return Object.fromEntries(Object.keys(PREDICATES).map((name) => [name, getValue(name)]));
+}
+
+export const eventTotalsSchema = z.object(mapTotals(() => z.number()));
+
+export function countEventTotals(eventSummaries) {
+  return mapTotals((name) => eventSummaries.filter(PREDICATES[name]).length);
+}
+
+export function sumEventTotals(totalsList) {
+  return mapTotals((name) => sumBy(totalsList, (totals) => totals[name]));
+}

@@ -1,0 +1,11 @@
+export const FREE_LIMITS = { coPilots: 3, presets: 8 };
+export const FREE_THEMES = ['amber', 'sky'];
+
+export function isThemeAvailable(theme, premium) {
+  return premium || FREE_THEMES.includes(theme);
+}
+
+/** A lapse shows the default theme and leaves the stored choice for a later restore. */
+export function getEffectiveTheme(theme, premium) {
+  return isThemeAvailable(theme, premium) ? theme : FREE_THEMES[0];
+}

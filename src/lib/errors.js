@@ -1,0 +1,16 @@
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+
+/** An expected failure. `message` is for developers and `userMessage` is for the screen. */
+export class AppError extends Error {
+  constructor(message, { code, userMessage, details, cause }) {
+    super(message, { cause });
+    this.name = 'AppError';
+    this.code = code;
+    this.userMessage = userMessage;
+    this.details = details;
+  }
+}
+
+export function getUserMessage(error) {
+  return error instanceof AppError ? error.userMessage : UNEXPECTED_ERROR_MESSAGE;
+}

@@ -1,0 +1,128 @@
+// Builds notifications for the Notifier and the in-app banner.
+// `state` is `{ record, presets, settings, formatter, now }`; `record` is null without an event.
+import { getEventTone } from '../domain/coPilots';
+import { sumGrams } from '../domain/entries';
+import { calculateGreenTime, calculatePace, getLimitGrams } from '../domain/pace';
+import { ALERT_LABELS, getAlertMessage } from './alertText';
+import { PACE_STATUS_LABELS } from './labels';
+import {
+  createEndEventButton,
+  createKindButton,
+  createUndoButton,
+  listLikelyButtons,
+  listReminderButtons,
+} from './notificationButtons';
+
+function describeLight(pace, { record, formatter }) {
+  if (pace.isOverLimit) return PACE_STATUS_LABELS.overLimit;
+  if (pace.color === 'green') return 'Green, on pace';
+  return `${PACE_STATUS_LABELS[pace.color]}, green at ${formatter.formatTime(calculateGreenTime(record))}`;
+}
+
+function describeTotal({ record, formatter }) {
+  const limitText = formatter.formatPlanAmount(getLimitGrams(record.event.coPilotSnapshot));
+  return `${formatter.formatUnits(sumGrams(record.entries))} of ${limitText} so far.`;
+}
+
+const CONTENT_BUILDERS = {
+  reminder: ({ source: reminder, pace }, state) => ({
+    title: describeLight(pace, state),
+    body: reminder.text || describeTotal(state),
+    photoUri: reminder.imageUri,
+    buttons: listReminderButtons(reminder, state.presets),
+  }),
+  alert: ({ source: alert, pace }, state) => {
+    const { title } = ALERT_LABELS[alert.kind];
+    const hasOwnButton = alert.kind === 'water' || alert.kind === 'food';
+    return {
+      title: alert.kind === 'over_limit' ? title : `${title}. ${describeLight(pace, state)}`,
+      body: getAlertMessage(alert, getEventTone(state.record.event, state.settings)),
+      buttons: hasOwnButton ? [createKindButton(alert.kind, state)] : [],
+    };
+  },
+  backOnPace: ({ pace }, state) => ({
+    title: 'Back on pace',
+    body: `${PACE_STATUS_LABELS[pace.color]} again. ${describeTotal(state)}`,
+    buttons: listLikelyButtons(state),
+  }),
+  plannedEnd: ({ pace }, state) => ({
+    title: `Time to land? ${describeLight(pace, state)}`,
+    body: `You planned to finish about now. ${describeTotal(state)}`,
+    buttons: [
+      createEndEventButton(state.record.event, { atLastActivity: false }),
+      createKindButton('water', state),
+    ],
+  }),
+  stillOut: (_, { record }) => ({
+    title: 'Still out?',
+    body: `It’s been quiet at “${record.event.title}”, so reminders have stopped.`,
+    buttons: [createEndEventButton(record.event, { atLastActivity: true })],
+  }),
+  hydration: (_, state) => ({
+    title: 'Time for some water',
+    body: 'One tap adds a glass to today’s total.',
+    buttons: [createKindButton('water', state)],
+  }),
+};
+
+function createNotification(fields) {
+  return { deliverAt: null, isSilent: false, photoUri: null, ...fields };
+}
+
+/** `item` comes from `buildNotificationSchedule`. */
+export function createScheduledNotification(item, state) {
+  const { kind, source, deliverAt, isSilent } = item;
+  const sourceId = source?.id ?? kind;
+  return createNotification({
+    id: `${sourceId}_${deliverAt}`,
+    sourceId,
+    kind,
+    deliverAt,
+    isSilent,
+    ...CONTENT_BUILDERS[kind](item, state),
+  });
+}
+
+/** When one drink crosses both thresholds, only the over-limit alert is shown. */
+export function createLimitAlertNotifications(firedAlerts, state) {
+  const overLimitAlerts = firedAlerts.filter(({ alert }) => alert.kind === 'over_limit');
+  return (overLimitAlerts.length > 0 ? overLimitAlerts : firedAlerts).map(({ id, alert }) => {
+    const pace = calculatePace({ ...state.record, now: state.now });
+    return createNotification({
+      id,
+      sourceId: alert.id,
+      kind: 'alert',
+      ...CONTENT_BUILDERS.alert({ source: alert, pace }, state),
+    });
+  });
+}
+
+/** The silent notification that keeps the next entry one tap away. */
+export function createStatusNotification({ id, headline, undoEntry }, state) {
+  const { record, now } = state;
+  const logButtons = record ? listLikelyButtons(state) : [createKindButton('water', state)];
+  return createNotification({
+    id,
+    kind: 'status',
+    isSilent: true,
+    title: record
+      ? `${headline ?? record.event.title}. ${describeLight(calculatePace({ ...record, now }), state)}`
+      : headline,
+    body: record ? describeTotal(state) : 'Your history is up to date.',
+    // An iOS banner shows two buttons, so Undo takes the second position.
+    buttons: undoEntry
+      ? [logButtons[0], createUndoButton(undoEntry), ...logButtons.slice(1, 2)]
+      : logButtons,
+  });
+}
+
+/** Offers the same `button` again after its tap could not be stored. */
+export function createFailureNotification({ id, button, userMessage }) {
+  return createNotification({
+    id,
+    kind: 'failure',
+    title: `“${button.label}” didn’t go through`,
+    body: userMessage,
+    buttons: [button],
+  });
+}
