@@ -1,0 +1,9 @@
+export const clock = {
+  getNow: () => new Date(),
+
+  /** Returns a function that cancels the timer. */
+  setTimer(callback, delayMs) {
+    const timerId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timerId);
+  },
+};

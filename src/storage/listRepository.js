@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+/** A list under one key that is read on demand. A damaged `isDerived` list reads as empty. */
+export function createListRepository(jsonStore, { key, itemSchema, isDerived = false }) {
+  const descriptor = { key, schema: z.array(itemSchema), isDerived };
+  return {
+    readAll: async () => (await jsonStore.readValue(descriptor)) ?? [],
+    writeAll: (items) => jsonStore.writeValue(descriptor, items),
+  };
+}
