@@ -1,0 +1,58 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { MS_PER_MINUTE } from '../domain/dates';
+import { runInBackground } from './backgroundTasks';
+import { refreshPaidStatus } from './billing';
+import { getNow } from './contextHelpers';
+import { showDueBanners } from './notifications/banners';
+import { recoverPhotos } from './photos/photoActions';
+import { refreshState } from './runMutation';
+import { cancelAllTimers, cancelTimer, setTimer } from './timers';
+import { processWebhookQueue } from './webhooks/processWebhookQueue';
+
+function scheduleMinuteTick(context) {
+  const dueAt = (Math.floor(getNow(context) / MS_PER_MINUTE) + 1) * MS_PER_MINUTE;
+  setTimer(context, { name: 'minuteTick', dueAt }, () => {
+    scheduleMinuteTick(context);
+    runInBackground(context, refreshState(context));
+  });
+}
+
+async function enterForeground(context) {
+  const { services, store, notifications } = context;
+  const locale = services.localization.getLocale();
+  if (!shallow(locale, store.getState().locale)) store.setState({ locale });
+  // Alarms set before the exact-alarm permission was granted stay inexact until they are set again.
+  notifications.shouldRescheduleAll = services.systemSettings.needsExactAlarmPermission;
+
+  scheduleMinuteTick(context);
+  showDueBanners(context);
+  await refreshState(context);
+  await refreshPaidStatus(context);
+}
+
+async function leaveForeground(context) {
+  cancelTimer(context, 'minuteTick');
+  // Sends the deliveries held for Undo before JavaScript is suspended.
+  await processWebhookQueue(context);
+}
+
+/** Loads the state and keeps it current while screens are mounted. Returns a stop function. */
+export function startLifecycle(context) {
+  const { appState, network } = context.services;
+  const unsubscribeFromAppState = appState.subscribe((isActive) =>
+    runInBackground(context, isActive ? enterForeground(context) : leaveForeground(context)),
+  );
+  const unsubscribeFromNetwork = network.subscribe(() =>
+    runInBackground(context, processWebhookQueue(context)),
+  );
+  runInBackground(
+    context,
+    enterForeground(context).then(() => recoverPhotos(context)),
+  );
+
+  return () => {
+    unsubscribeFromAppState();
+    unsubscribeFromNetwork();
+    cancelAllTimers(context);
+  };
+}

@@ -1,0 +1,19 @@
+import pLimit from 'p-limit';
+import { getFormatter, getNow } from '../contextHelpers';
+
+/** The notification state that lives only in memory, at `context.notifications`. */
+export function createNotificationState() {
+  return { enqueueSync: pLimit(1), schedule: [], statusRequest: null, shouldRescheduleAll: false };
+}
+
+/** Returns the `state` argument of the functions in lib/notificationContent. */
+export function getContentState(context) {
+  const { activeRecord, presets, settings } = context.store.getState();
+  return {
+    record: activeRecord,
+    presets,
+    settings,
+    formatter: getFormatter(context),
+    now: getNow(context),
+  };
+}

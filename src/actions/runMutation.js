@@ -1,0 +1,34 @@
+import { refreshProgressIfIdle } from './activities/refreshProgress';
+import { runInBackground } from './backgroundTasks';
+import { getNow } from './contextHelpers';
+import { recordDueAlerts } from './events/recordDueAlerts';
+import { ensureStateLoaded } from './loadState';
+import { syncNotifications } from './notifications/syncNotifications';
+import { enqueueAlertDeliveries } from './webhooks/alertDeliveries';
+import { processWebhookQueue } from './webhooks/processWebhookQueue';
+
+/**
+ * The path of every state change, from a screen or from a notification button. Resolves with the
+ * result of `mutate` as soon as it is stored; the effects continue in the background.
+ */
+export async function runMutation(context, mutate) {
+  const result = await context.storage.enqueueWrite(async () => {
+    await ensureStateLoaded(context);
+    await recordDueAlerts(context);
+    // Must precede `mutate`, which may land the event that the deliveries derive from.
+    await enqueueAlertDeliveries(context);
+    return mutate();
+  });
+  context.store.setState({ now: getNow(context) });
+
+  runInBackground(context, syncNotifications(context));
+  runInBackground(context, processWebhookQueue(context));
+  runInBackground(context, refreshProgressIfIdle(context));
+  return result;
+}
+
+/** Applies what the passage of time has changed: due alerts, notifications and webhook retries. */
+export function refreshState(context) {
+  context.store.setState({ now: getNow(context) });
+  return runMutation(context, () => null);
+}

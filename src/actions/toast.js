@@ -1,0 +1,23 @@
+import { UNDO_TIMEOUT_MS } from '../domain/entries';
+import { AppError, getUserMessage } from '../lib/errors';
+import { getNow } from './contextHelpers';
+import { setTimer } from './timers';
+
+const ERROR_TIMEOUT_MS = 8000;
+
+export function hideToast(context) {
+  context.store.setState({ toast: null });
+}
+
+/** `toast` is `{ message, isError, undoEntry }`; `undoEntry` adds the Undo button. */
+export function showToast(context, toast) {
+  context.store.setState({ toast });
+  const dueAt = getNow(context).getTime() + (toast.isError ? ERROR_TIMEOUT_MS : UNDO_TIMEOUT_MS);
+  setTimer(context, { name: 'toast', dueAt }, () => hideToast(context));
+}
+
+/** Shows `error`, and logs it unless it is only a refusal of the user's input. */
+export function reportError(context, error) {
+  if (!(error instanceof AppError) || error.cause) context.services.logger.logError(error);
+  showToast(context, { message: getUserMessage(error), isError: true });
+}
