@@ -1,0 +1,38 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { useColors } from '../../theme/ThemeProvider';
+import { typography } from '../../theme/tokens';
+
+// Text that is already large scales less, as the system's own titles do.
+const MAX_FONT_SCALES = {
+  hero: 1.15,
+  display: 1.2,
+  title: 1.3,
+  figure: 1.3,
+  small: 1.4,
+  eyebrow: 1.5,
+};
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+/** `variant` names a typography token and `color` a palette role. */
+export function Text({ variant = 'body', color = 'foreground', isCentered, style, ...props }) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[
+        styles.base,
+        styles[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  base: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});
