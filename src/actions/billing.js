@@ -1,4 +1,4 @@
-import { FREE_LIMITS } from '../domain/freeTier';
+import { canAddItem } from '../domain/freeTier';
 import { AppError } from '../lib/errors';
 import { UNLOCK_REASONS } from '../lib/unlockText';
 
@@ -13,8 +13,7 @@ export function createUnlockError(feature) {
 
 /** Throws if the free tier has no room for another item in `listName`: 'presets' or 'coPilots'. */
 export function assertCanAddItem(context, listName) {
-  const state = context.store.getState();
-  if (!state.premium && state[listName].length >= FREE_LIMITS[listName]) {
+  if (!canAddItem(context.store.getState(), listName)) {
     throw createUnlockError(listName);
   }
 }

@@ -1,5 +1,5 @@
 import { UNDO_TIMEOUT_MS } from '../domain/entries';
-import { AppError, getUserMessage } from '../lib/errors';
+import { getUserMessage, isInputError } from '../lib/errors';
 import { getNow } from './contextHelpers';
 import { setTimer } from './timers';
 
@@ -16,8 +16,7 @@ export function showToast(context, toast) {
   setTimer(context, { name: 'toast', dueAt }, () => hideToast(context));
 }
 
-/** Shows `error`, and logs it unless it is only a refusal of the user's input. */
 export function reportError(context, error) {
-  if (!(error instanceof AppError) || error.cause) context.services.logger.logError(error);
+  if (!isInputError(error)) context.services.logger.logError(error);
   showToast(context, { message: getUserMessage(error), isError: true });
 }

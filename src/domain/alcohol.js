@@ -1,6 +1,7 @@
 const ETHANOL_GRAMS_PER_ML = 0.789;
 const MAX_ALCOHOL_FREE_ABV = 0.5;
 
+export const KCAL_PER_GRAM = 7;
 export const GRAMS_PER_UNIT = { uk: 8, std_us: 14, std_au: 10, grams: 1 };
 export const UNIT_STANDARDS = Object.keys(GRAMS_PER_UNIT);
 

@@ -3,7 +3,9 @@ import { filterByType, sortEntries } from './entries';
 
 const ELIMINATION_PERCENT_PER_HOUR = 0.015;
 
-export const KG_PER_LB = 0.45359237;
+export function isBacEnabled({ labBacOn, bodyWeightKg, bodyWaterR }) {
+  return labBacOn && bodyWeightKg !== null && bodyWaterR !== null;
+}
 
 function calculateRemainingPercent({ timeMs, percent }, laterTimeMs) {
   return Math.max(

@@ -33,3 +33,8 @@ export function splitIntoChunks(items, chunkSize) {
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** Returns 0 for no items. */
+export function calculateMean(items, getValue) {
+  return items.length > 0 ? sumBy(items, getValue) / items.length : 0;
+}

@@ -1,5 +1,6 @@
 import { calculateAlcoholGrams, isAlcoholic } from './alcohol';
 import { sumBy } from './collections';
+import { createTimestamp } from './dates';
 
 export const UNDO_TIMEOUT_MS = 5000;
 
@@ -25,6 +26,11 @@ export function createEntry(values) {
 
 export function getPresetEntryValues({ kind, name, emoji, volumeMl, abv }) {
   return { type: kind, name, emoji, volumeMl, abv };
+}
+
+/** Returns the time that a form suggests for an entry on the past day `date`. */
+export function getDefaultEntryTimestamp(date) {
+  return createTimestamp(new Date(`${date}T20:00:00`));
 }
 
 /** Sorts oldest first. Entries with equal times keep their order. */

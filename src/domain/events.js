@@ -1,11 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
+import { calculateMean } from './collections';
 import { createCoPilotSnapshot } from './coPilots';
-import { createTimestamp, MS_PER_HOUR } from './dates';
+import { createTimestamp, getDrinkingDate, MS_PER_HOUR, shiftDate } from './dates';
 import { filterByType, findLatestEntry, sortEntries } from './entries';
 
 export const MAX_BACKDATE_HOURS = 12;
-export const RATING_CATEGORIES = ['fun', 'company', 'venue', 'nextMorning'];
+
 const INACTIVITY_TIMEOUT_MS = 4 * MS_PER_HOUR;
 
 export function createEvent({ id, title, coPilot, startedAt, plannedEndAt, guessDrinks }) {
@@ -69,6 +70,24 @@ export function getInactiveTime({ event, entries }) {
 
 export function isEventInactive({ event, entries, now }) {
   return now >= getInactiveTime({ event, entries });
+}
+
+export function isResumable({ endedAt }, now) {
+  return now - Date.parse(endedAt) < INACTIVITY_TIMEOUT_MS;
+}
+
+/** True on the drinking date after the event's start or end, until the prompt is answered. */
+export function isMorningRatingDue(event, today) {
+  if (!event.endedAt || event.ratings.nextMorning !== null || event.isMorningPromptDismissed) {
+    return false;
+  }
+  return [event.startedAt, event.endedAt].map(getDrinkingDate).includes(shiftDate(today, -1));
+}
+
+/** Returns the mean of the given ratings in whole stars, or null if there are none. */
+export function calculateAverageRating(ratings) {
+  const values = Object.values(ratings).filter((rating) => rating !== null);
+  return values.length > 0 ? Math.round(calculateMean(values, Number)) : null;
 }
 
 export function isGuessCorrect({ event, entries }) {

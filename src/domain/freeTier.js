@@ -9,3 +9,8 @@ export function isThemeAvailable(theme, premium) {
 export function getEffectiveTheme(theme, premium) {
   return isThemeAvailable(theme, premium) ? theme : FREE_THEMES[0];
 }
+
+/** `listName` is 'presets' or 'coPilots'. */
+export function canAddItem(state, listName) {
+  return state.premium || state[listName].length < FREE_LIMITS[listName];
+}

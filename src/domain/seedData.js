@@ -67,3 +67,10 @@ export function createSeededPresets(unitStandard) {
     { id: ids.food, name: 'Food', kind: 'food', emoji: '🍟', volumeMl: 0, abv: 0 },
   ].map((preset, order) => ({ ...preset, order, quickButton: true, updatedAt: SEED_TIMESTAMP }));
 }
+
+/** Returns the user's first preset of `kind`, or the seeded one if they have deleted them all. */
+export function findPresetOfKind(kind, { presets, settings }) {
+  return [...presets, ...createSeededPresets(settings.unitStandard)].find(
+    (preset) => preset.kind === kind,
+  );
+}

@@ -42,6 +42,7 @@ export function calculatePeriodStats({ monthSummaries, dates, today, firstDate }
   return {
     days,
     events,
+    unreadableCount: new Set(monthSummaries.flatMap(({ unreadableKeys }) => unreadableKeys)).size,
     grams: sumBy(days, (day) => day.grams),
     dryDayCount: days.filter((day) => isDryDay(day, { today, firstDate })).length,
     compliance: calculateGreenShare(events.flatMap(({ segments }) => segments)),

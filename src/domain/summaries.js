@@ -41,6 +41,7 @@ export function createEmptyDaySummary(date) {
     waterMl: 0,
     singleEntryCount: 0,
     singleDrinkCount: 0,
+    singleWaterCount: 0,
     singleGrams: 0,
     eventIds: [],
   };
@@ -60,6 +61,7 @@ function summarizeDays(entries) {
       day.singleEntryCount += 1;
       day.singleGrams += entry.grams;
       if (entry.type === 'drink') day.singleDrinkCount += 1;
+      if (entry.type === 'water') day.singleWaterCount += 1;
     } else if (!day.eventIds.includes(entry.eventId)) {
       day.eventIds.push(entry.eventId);
     }

@@ -32,17 +32,25 @@ export function useEditorForm({ schema, defaultValues, saveValues, closeScreen }
 
   async function runAndClose(runAction, close = navigation.goBack) {
     // A second tap can arrive while the screen is animating out.
-    if (isFinishedRef.current || !(await runAction()).ok) return;
+    if (isFinishedRef.current) return;
+    const { ok, fieldError } = await runAction();
+    if (fieldError) form.setError(fieldError.name, fieldError);
+    if (!ok) return;
     isFinishedRef.current = true;
     close();
   }
 
+  /** Validates the form, then passes its values to `handleValues` in place of `saveValues`. */
+  function submitWith(handleValues, close) {
+    return runExclusive(
+      form.handleSubmit((values) => runAndClose(() => handleValues(values), close)),
+    );
+  }
+
   return {
     form,
-    submitForm: () =>
-      runExclusive(
-        form.handleSubmit((values) => runAndClose(() => saveValues(values), closeScreen)),
-      ),
+    submitWith,
+    submitForm: () => submitWith(saveValues, closeScreen),
 
     async confirmDeletion(prompt, runAction) {
       if (await requestConfirmation({ confirmLabel: 'Delete', isDestructive: true, ...prompt })) {

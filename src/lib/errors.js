@@ -14,3 +14,8 @@ export class AppError extends Error {
 export function getUserMessage(error) {
   return error instanceof AppError ? error.userMessage : UNEXPECTED_ERROR_MESSAGE;
 }
+
+/** True for a refusal of the user's input, which is shown but not worth logging. */
+export function isInputError(error) {
+  return error instanceof AppError && !error.cause;
+}

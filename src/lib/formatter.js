@@ -70,8 +70,15 @@ export function createFormatter({ locale, settings }) {
     return `${hours % 12 || 12}:${minutesText} ${hours < 12 ? 'am' : 'pm'}`;
   }
 
+  /** "22:00" or "10 pm". */
+  function formatHour(hours) {
+    const timeText = formatTime(new Date(2000, 0, 1, hours));
+    return locale.uses24HourClock ? timeText : timeText.replace(':00', '');
+  }
+
   return {
     unitLabels,
+    formatHour,
     convertToUnits,
     formatAmount,
     formatFixed,

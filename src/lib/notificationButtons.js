@@ -2,7 +2,7 @@
 import { filterByType, findLatestEntry, getPresetEntryValues } from '../domain/entries';
 import { findPresets } from '../domain/reminders';
 import { MAX_QUICK_PRESET_COUNT } from '../domain/schemas/coPilot';
-import { createSeededPresets } from '../domain/seedData';
+import { findPresetOfKind } from '../domain/seedData';
 
 function createLogButton({ type, name, emoji, volumeMl, abv }) {
   return { type: 'log', label: name, entryValues: { type, name, emoji, volumeMl, abv } };
@@ -18,10 +18,9 @@ export function createEndEventButton(event, { atLastActivity }) {
   return { type: 'endEvent', label: 'Land', eventId: event.id, atLastActivity };
 }
 
-/** Uses the user's first preset of `kind` ('water' or 'food'), or the seeded one. */
-export function createKindButton(kind, { presets, settings }) {
-  const candidates = [...presets, ...createSeededPresets(settings.unitStandard)];
-  return createPresetButton(candidates.find((preset) => preset.kind === kind));
+/** `kind` is 'water' or 'food'. */
+export function createKindButton(kind, state) {
+  return createPresetButton(findPresetOfKind(kind, state));
 }
 
 export function listReminderButtons(reminder, presets) {

@@ -1,9 +1,9 @@
 // Builds notifications for the Notifier and the in-app banner.
 // `state` is `{ record, presets, settings, formatter, now }`; `record` is null without an event.
 import { getEventTone } from '../domain/coPilots';
-import { sumGrams } from '../domain/entries';
-import { calculateGreenTime, calculatePace, getLimitGrams } from '../domain/pace';
+import { calculateGreenTime, calculatePace } from '../domain/pace';
 import { ALERT_LABELS, getAlertMessage } from './alertText';
+import { describeTotalOfLimit } from './eventText';
 import { PACE_STATUS_LABELS } from './labels';
 import {
   createEndEventButton,
@@ -20,8 +20,7 @@ function describeLight(pace, { record, formatter }) {
 }
 
 function describeTotal({ record, formatter }) {
-  const limitText = formatter.formatPlanAmount(getLimitGrams(record.event.coPilotSnapshot));
-  return `${formatter.formatUnits(sumGrams(record.entries))} of ${limitText} so far.`;
+  return `${describeTotalOfLimit(record, formatter)} so far.`;
 }
 
 const CONTENT_BUILDERS = {

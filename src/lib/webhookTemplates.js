@@ -1,7 +1,5 @@
 const MESSAGE = '{{event}}, {{time}}: {{message}} So far {{units}}, with a limit of {{limit}}.';
 
-export const CHAT_ID_MARKER = 'YOUR_CHAT_ID';
-
 const formatJson = (value) => JSON.stringify(value, null, 2);
 
 /** Starting values for the editor. `exampleUrl` is only placeholder text and is never contacted. */
@@ -28,7 +26,7 @@ export const WEBHOOK_TEMPLATES = {
     label: 'Telegram',
     help: 'Make a bot with @BotFather. The URL is https://api.telegram.org/bot, then its token, then /sendMessage.',
     exampleUrl: 'https://api.telegram.org/bot…/sendMessage',
-    bodyTemplate: formatJson({ chat_id: CHAT_ID_MARKER, text: MESSAGE }),
+    bodyTemplate: formatJson({ chat_id: '', text: MESSAGE }),
   },
   homeAssistant: {
     label: 'Home Assistant',

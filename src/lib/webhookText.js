@@ -2,6 +2,9 @@ import { getLimitGrams } from '../domain/pace';
 import { isQueued, isSuccessStatus } from '../domain/webhookDelivery';
 import { getAlertMessage } from './alertText';
 
+export const WEBHOOK_CAVEAT =
+  'A water, food or time alert’s message leaves when the app next runs, which can be later. Webhooks are not an emergency service.';
+
 const STATUS_VALUES = { green: 'green', yellow: 'yellow', red: 'red', overLimit: 'over the limit' };
 
 const ERROR_DESCRIPTIONS = {

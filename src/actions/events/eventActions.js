@@ -65,10 +65,12 @@ export function endEvent(context, eventId, { atLastActivity = false } = {}) {
   });
 }
 
-export function resumeEvent(context, eventId) {
+/** `changes` are the summary's unsaved ratings, notes and photo. */
+export function resumeEvent(context, eventId, changes) {
   return runMutation(context, async () => {
     assertNoActiveEvent(context);
     await saveEventChanges(context, await readEventRecord(context, eventId), {
+      ...changes,
       state: 'active',
       endedAt: null,
     });

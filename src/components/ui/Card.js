@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { createThemedStyles, useColors } from '../../theme/ThemeProvider';
 import { TONE_ROLES } from '../../theme/palettes';
+import { createThemedStyles, useColors } from '../../theme/ThemeProvider';
 import { applyOpacity, radii, spacing } from '../../theme/tokens';
 import { Touchable } from './Touchable';
 

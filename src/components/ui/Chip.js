@@ -7,7 +7,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `role` is 'button', 'radio' or 'checkbox'. */
-export function Chip({ label, icon, isSelected = false, role = 'button', isFlexible, ...props }) {
+export function Chip({
+  label,
+  icon,
+  isSelected = false,
+  role = 'button',
+  textVariant = 'label',
+  isFlexible,
+  ...props
+}) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimaryContainer' : 'foregroundSecondary';
   return (
@@ -19,7 +27,7 @@ export function Chip({ label, icon, isSelected = false, role = 'button', isFlexi
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1}>
+      <Text variant={textVariant} color={color} numberOfLines={1}>
         {label}
       </Text>
     </Touchable>
@@ -33,7 +41,7 @@ export function ChipSelect({ options, value, onChange, isFlexible, ...fieldProps
       <Row role="radiogroup" aria-label={fieldProps.label} gap="sm" canWrap>
         {options.map((option) => (
           <Chip
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             label={option.label}
             icon={option.icon}
@@ -64,7 +72,7 @@ export function ChipMultiSelect({ options, value, onChange, maxCount = Infinity,
               label={option.label}
               icon={isSelected ? 'checkmark' : 'add'}
               isSelected={isSelected}
-              disabled={toggledValue.length > maxCount}
+              disabled={option.isDisabled || toggledValue.length > maxCount}
               onPress={() => onChange(toggledValue)}
             />
           );

@@ -4,16 +4,11 @@ import { createThemedStyles } from '../../theme/ThemeProvider';
 import { radii } from '../../theme/tokens';
 import { Text } from './Text';
 
-export function DateBadge({ date, isMuted }) {
+export function DateBadge({ date }) {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
-      <Text
-        variant="eyebrow"
-        color={isMuted ? 'foregroundSecondary' : 'onPrimary'}
-        isCentered
-        style={[styles.month, isMuted && styles.mutedMonth]}
-      >
+      <Text variant="eyebrow" color="onPrimary" isCentered style={styles.month}>
         {formatDate(date, 'MMM')}
       </Text>
       <Text variant="heading" isCentered maxFontSizeMultiplier={1.4} style={styles.day}>
@@ -33,6 +28,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   month: { paddingHorizontal: 4, paddingVertical: 1, backgroundColor: colors.primary },
-  mutedMonth: { backgroundColor: colors.cardInset },
   day: { paddingVertical: 3 },
 }));

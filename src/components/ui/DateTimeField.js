@@ -66,16 +66,14 @@ function WheelPickerDialog({ title, mode, initialTime, onPick, onClose }) {
 export const DateTimeDialog = Platform.OS === 'android' ? AndroidPickerDialog : WheelPickerDialog;
 
 /** Edits a timestamp. A null `value` reads "Now". */
-export function DateTimeField({ value, onChange, children, ...fieldProps }) {
+export function DateTimeField({ label, isLabelHidden, error, value, onChange }) {
   const { clock } = useServices();
   const { formatTime } = useFormatter();
   const today = useCalendarDate();
   const [openMode, setOpenMode] = useState(null);
   const timestamp = value ?? createTimestamp(clock.getNow());
-  const { label } = fieldProps;
-
   return (
-    <Field {...fieldProps}>
+    <Field label={isLabelHidden ? null : label} error={error}>
       <Row gap="sm">
         <FieldButton
           label={`${label}, date`}
@@ -90,7 +88,6 @@ export function DateTimeField({ value, onChange, children, ...fieldProps }) {
           onPress={() => setOpenMode('time')}
         />
       </Row>
-      {children}
       {openMode && (
         <DateTimeDialog
           title={label}

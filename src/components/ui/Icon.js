@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../theme/ThemeProvider';
 import { TONE_ROLES } from '../../theme/palettes';
+import { useColors } from '../../theme/ThemeProvider';
 
 export function Icon({ name, size = 22, color = 'foreground' }) {
   return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;

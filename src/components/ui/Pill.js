@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useColors } from '../../theme/ThemeProvider';
 import { TONE_ROLES } from '../../theme/palettes';
+import { useColors } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Row } from './Layout';

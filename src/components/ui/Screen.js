@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,8 +10,8 @@ import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-// Keeps the focused field and its error message above the pinned footer.
-const KEYBOARD_CLEARANCE = sizes.primaryButton + 2 * spacing.md + 56;
+// The room kept between the focused field and the pinned footer.
+const ERROR_MESSAGE_HEIGHT = 32;
 
 /** The safe area and background, for a screen that brings its own list. */
 export function ScreenFrame({ children }) {
@@ -30,8 +31,12 @@ export function useTabContentStyle() {
   ];
 }
 
-/** A scrolling screen with a fixed `header` and a `footer` that stays above the keyboard. */
-export function Screen({ header, footer, isTab, gap = 'md', children }) {
+/**
+ * A scrolling screen with a fixed `header` and a `footer` that stays above the keyboard.
+ * A change of `contentKey` resets the scroll position.
+ */
+export function Screen({ header, footer, isTab, gap = 'md', contentKey, scrollRef, children }) {
+  const [footerHeight, setFooterHeight] = useState(0);
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
   const tabContentStyle = useTabContentStyle();
@@ -43,7 +48,9 @@ export function Screen({ header, footer, isTab, gap = 'md', children }) {
     <ScreenFrame>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        key={contentKey}
+        ref={scrollRef}
+        bottomOffset={footerHeight + ERROR_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[isTab ? tabContentStyle : stackContentStyle, { gap: spacing[gap] }]}
@@ -53,6 +60,7 @@ export function Screen({ header, footer, isTab, gap = 'md', children }) {
       {footer && (
         <KeyboardStickyView
           offset={{ opened: bottomInset }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
         >
           {footer}

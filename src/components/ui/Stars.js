@@ -18,12 +18,13 @@ function Star({ isFilled, size }) {
   );
 }
 
-export function Stars({ rating, size = 15 }) {
+export function Stars({ rating, size = 15, isCompact }) {
   return (
     <Row accessible role="img" aria-label={`${rating} out of 5 stars`} style={styles.stars}>
-      {STAR_VALUES.map((starValue) => (
+      {(isCompact ? [1] : STAR_VALUES).map((starValue) => (
         <Star key={starValue} isFilled={starValue <= rating} size={size} />
       ))}
+      {isCompact && <Text variant="label"> {rating}</Text>}
     </Row>
   );
 }

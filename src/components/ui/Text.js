@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { useColors } from '../../theme/ThemeProvider';
 import { typography } from '../../theme/tokens';
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { alertSchema, coPilotSnapshotSchema } from './coPilot';
 import {
   createRangeSchema,
   idSchema,
@@ -8,6 +7,7 @@ import {
   photoFileNameSchema,
   timestampSchema,
 } from './common';
+import { alertSchema, coPilotSnapshotSchema } from './coPilot';
 import { entrySchema } from './entry';
 
 export const GUESS_RANGE = { min: 0, max: 50 };

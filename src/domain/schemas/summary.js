@@ -29,6 +29,7 @@ const daySummarySchema = z.object({
   waterMl: z.number(),
   singleEntryCount: z.number(),
   singleDrinkCount: z.number(),
+  singleWaterCount: z.number(),
   singleGrams: z.number(),
   eventIds: z.array(z.string()),
 });
