@@ -1,0 +1,111 @@
+import { View } from 'react-native';
+import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
+import { PALETTES } from '../../theme/palettes';
+import {
+  createThemedStyles,
+  PaletteContext,
+  useColors,
+  useThemeName,
+} from '../../theme/ThemeProvider';
+import { radii, spacing } from '../../theme/tokens';
+import { RatingSummary } from '../events/RatingSummary';
+import { Photo } from '../photos/Photo';
+import { Sticker } from '../stickers/Sticker';
+import { Cat, Column, Divider, Figures, Icon, MainFigure, Row, Text } from '../ui';
+
+function Glow() {
+  const { primary } = useColors();
+  return (
+    <Svg width={260} height={260} style={useStyles().glow}>
+      <Defs>
+        <RadialGradient id="glow" cx={260} cy={0} r={260} gradientUnits="userSpaceOnUse">
+          <Stop offset={0} stopColor={primary} stopOpacity={0.38} />
+          <Stop offset={1} stopColor={primary} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Rect width={260} height={260} fill="url(#glow)" />
+    </Svg>
+  );
+}
+
+function CardBody({ content, stickerId, onPhotoSettled, ...viewProps }) {
+  const styles = useStyles();
+  const { title, date, mainFigure, figures, ratings, photoUri, notes } = content;
+  return (
+    // The captured view is opaque and square, because messengers fill transparency with black.
+    <View collapsable={false} testID="share-card" style={styles.card} {...viewProps}>
+      <Glow />
+      <Row gap="sm">
+        <Column isFlexible>
+          {date && (
+            <Text variant="eyebrow" color="onPrimaryContainer">
+              {date}
+            </Text>
+          )}
+          <Text variant="title">{title ?? 'I’ve landed'}</Text>
+        </Column>
+        {stickerId ? <Sticker stickerId={stickerId} size={96} /> : <Cat mood="happy" size={76} />}
+      </Row>
+      {photoUri && (
+        <Photo fileName={photoUri} label="Cover photo" height={170} onSettled={onPhotoSettled} />
+      )}
+      {mainFigure && (
+        <Column>
+          <MainFigure value={mainFigure.value} unit={mainFigure.label} />
+          {mainFigure.caption && (
+            <Text variant="detail" color="foregroundSecondary">
+              {mainFigure.caption}
+            </Text>
+          )}
+        </Column>
+      )}
+      {figures.length > 0 && (
+        <>
+          <Divider />
+          <Figures figures={figures} />
+        </>
+      )}
+      {ratings && (
+        <>
+          <Divider />
+          <RatingSummary ratings={ratings} />
+        </>
+      )}
+      {notes && (
+        <Text color="foregroundSecondary" numberOfLines={6}>
+          “{notes}”
+        </Text>
+      )}
+      <Row gap="sm" style={styles.brand}>
+        <Icon name="airplane" size={18} color="onPrimaryContainer" />
+        <Text variant="subheading" color="onPrimaryContainer">
+          Purrpace
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+/** Always drawn in the theme's dark palette. `ref` and `onLayout` go to the view to capture. */
+export function ShareCard(props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.frame}>
+      <PaletteContext value={PALETTES[useThemeName()].dark}>
+        <CardBody {...props} />
+      </PaletteContext>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { overflow: 'hidden', borderRadius: radii.leadCard, boxShadow: colors.floatingShadow },
+  card: {
+    minHeight: 260,
+    gap: spacing.md + 2,
+    padding: spacing.xl - 4,
+    backgroundColor: colors.card,
+  },
+  glow: { position: 'absolute', top: 0, right: 0 },
+  brand: { marginTop: 'auto', paddingTop: spacing.md },
+}));

@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
+import { useRuntime } from '../../hooks/useRuntime';
+import { getHistoryQuery } from '../../store/historyQueries';
+
+const hasOnlyWater = (day) => day.singleWaterCount === day.singleEntryCount;
+
+function listMonthRows(monthData) {
+  const { month, events, days } = monthData;
+  const datedRows = [
+    ...events.map((event) => ({ key: event.id, date: event.date, event })),
+    ...days
+      .filter((day) => !hasOnlyWater(day))
+      .map((day) => ({ key: day.date, date: day.date, day })),
+  ].sort((first, second) => Date.parse(second.date) - Date.parse(first.date));
+  const waterDays = days.filter(hasOnlyWater);
+  return [
+    { key: month, monthData },
+    ...datedRows,
+    ...(waterDays.length > 0 ? [{ key: `${month}-water`, waterDays }] : []),
+  ];
+}
+
+const selectRows = ({ pages }) => pages.flatMap(({ months }) => months).flatMap(listMonthRows);
+
+/** The query's data is a flat list of rows, each with `monthData`, `event`, `day` or `waterDays`. */
+export function useHistoryRows(searchText) {
+  const { storage } = useRuntime();
+  return useInfiniteQuery({
+    ...getHistoryQuery(storage, useDeferredValue(searchText)),
+    select: selectRows,
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+  });
+}
