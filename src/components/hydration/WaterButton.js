@@ -1,0 +1,17 @@
+import { useActions } from '../../hooks/useActions';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Button } from '../ui';
+
+export function WaterButton({ volumeMl, ...props }) {
+  const actions = useActions();
+  const volumeText = useFormatter().formatVolume(volumeMl);
+  return (
+    <Button
+      label={`+${volumeText}`}
+      aria-label={`Log ${volumeText} of water`}
+      variant="water"
+      onPress={() => actions.logEntry({ type: 'water', name: 'Water', emoji: '💧', volumeMl })}
+      {...props}
+    />
+  );
+}
