@@ -7,12 +7,20 @@ const MIN_PAGE_ROW_COUNT = 12;
 
 function filterMonth({ month, events, days, unreadableKeys }, searchText) {
   if (searchText === '') {
-    return { month, events, days: days.filter((day) => day.singleEntryCount > 0), unreadableKeys };
+    return {
+      month,
+      events,
+      days: days.filter((day) => day.singleEntryCount > day.singleWaterCount),
+      waterDays: days.filter(
+        (day) => day.singleWaterCount > 0 && day.singleEntryCount === day.singleWaterCount,
+      ),
+      unreadableKeys,
+    };
   }
   const matchingEvents = events.filter(({ title }) =>
     normalizeSearchText(title).includes(searchText),
   );
-  return { month, events: matchingEvents, days: [], unreadableKeys: [] };
+  return { month, events: matchingEvents, days: [], waterDays: [], unreadableKeys: [] };
 }
 
 /** Reads months from `startMonth` (null for the newest) backwards until they fill a page. */
@@ -27,7 +35,12 @@ async function readHistoryPage(storage, startMonth, searchText) {
       await storage.summaries.readMonthSummary(remainingMonths.shift()),
       searchText,
     );
-    const monthRowCount = month.events.length + month.days.length + month.unreadableKeys.length;
+    // All days with only water share one row.
+    const monthRowCount =
+      month.events.length +
+      month.days.length +
+      Math.sign(month.waterDays.length) +
+      month.unreadableKeys.length;
     if (monthRowCount > 0) months.push(month);
     rowCount += monthRowCount;
   }

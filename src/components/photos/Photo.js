@@ -30,7 +30,7 @@ export function Photo({ fileName, label, width, height, contentFit = 'cover', on
       ) : (
         <Image
           source={{ uri: photoStore.getPhotoUri(fileName) }}
-          alt=""
+          accessibilityLabel={label}
           contentFit={contentFit}
           cachePolicy="memory"
           onDisplay={onSettled}

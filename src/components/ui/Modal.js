@@ -17,7 +17,9 @@ export function Dialog({ isVisible, title, onCancel, onHidden, children }) {
     <NativeModal
       isVisible={isVisible}
       aria-label={title}
-      onBackdropPress={onCancel}
+      customBackdrop={
+        <Pressable role="button" aria-label="Close" onPress={onCancel} style={styles.backdrop} />
+      }
       onBackButtonPress={onCancel}
       onModalHide={onHidden}
       animationIn={useReducedMotion() ? 'fadeIn' : 'fadeInUp'}
@@ -63,6 +65,7 @@ export function PassiveOverlay({ bottom, children }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: '#000000' },
   dialogArea: { justifyContent: 'flex-end', alignItems: 'center', margin: spacing.md },
   dialog: {
     flexShrink: 1,

@@ -51,6 +51,7 @@ export function Screen({ header, footer, isTab, gap = 'md', contentKey, scrollRe
         key={contentKey}
         ref={scrollRef}
         bottomOffset={footerHeight + ERROR_MESSAGE_HEIGHT}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[isTab ? tabContentStyle : stackContentStyle, { gap: spacing[gap] }]}

@@ -4,17 +4,12 @@ import { useDeferredValue } from 'react';
 import { useRuntime } from '../../hooks/useRuntime';
 import { getHistoryQuery } from '../../store/historyQueries';
 
-const hasOnlyWater = (day) => day.singleWaterCount === day.singleEntryCount;
-
 function listMonthRows(monthData) {
-  const { month, events, days } = monthData;
+  const { month, events, days, waterDays } = monthData;
   const datedRows = [
     ...events.map((event) => ({ key: event.id, date: event.date, event })),
-    ...days
-      .filter((day) => !hasOnlyWater(day))
-      .map((day) => ({ key: day.date, date: day.date, day })),
+    ...days.map((day) => ({ key: day.date, date: day.date, day })),
   ].sort((first, second) => Date.parse(second.date) - Date.parse(first.date));
-  const waterDays = days.filter(hasOnlyWater);
   return [
     { key: month, monthData },
     ...datedRows,
