@@ -3,7 +3,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 // A zone with daylight saving, so that date tests give the same result on every machine.
 process.env.TZ = 'Europe/London';
 
-const ES_MODULE_PACKAGES = 'p-limit|yocto-queue';
+// These ship ES modules or worklets, which Babel must compile.
+const COMPILED_PACKAGES = 'p-limit|yocto-queue|@gorhom';
 
 function createPhoneProject(platform) {
   const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
@@ -11,11 +12,13 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/{navigation,screens,components,hooks,services}/**/*.test.js'],
+    // Metro builds this package from its source; the worklets in its CommonJS build do not run.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPhoneTests.js'],
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
     transformIgnorePatterns: [
-      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+      packagePattern.replace('(?!(', `(?!(${COMPILED_PACKAGES}|`),
       ...otherPatterns,
     ],
   };
@@ -32,7 +35,7 @@ module.exports = {
         '<rootDir>/src/{theme,actions,store,storage,lib,domain}/**/*.test.js',
         '<rootDir>/{dev,plugins}/**/*.test.js',
       ],
-      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}|expo/virtual))`],
+      transformIgnorePatterns: [`/node_modules/(?!(${COMPILED_PACKAGES}|expo/virtual))`],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),

@@ -77,7 +77,7 @@ function createEventRecord({ random, presets }, date) {
     addEntry(drink, minutes);
     if (random.getBoolean(65)) addEntry(presets.water, minutes + 25);
     if (random.getBoolean(30)) addEntry(presets.food, minutes + 30);
-    minutes += random.getInteger(45, 105);
+    minutes += random.getInteger(35, 80);
     drink = random.pickItem([drink, drink, drink, presets.spirit]);
   }
   if (random.getBoolean(40)) {

@@ -77,6 +77,7 @@ test('notifications denied', async ({ app, page }) => {
   await app.tapButton(/^Log Water/);
   await app.expectText('Notifications are off');
   await app.advanceMinutes(29);
+  await app.expectText('Pace check. Anything to log?');
   await captureScreen(app, 'now-banner');
 });
 

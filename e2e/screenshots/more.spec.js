@@ -70,7 +70,7 @@ test('webhooks', async ({ app, page }) => {
   await app.tapButton(/^Nearing your limit/);
   await app.findByRole('checkbox', 'Sam').click();
   await app.tapButton('Save');
-  await app.expectText('1 of 3 free');
+  await app.expectText('1 of 3 used');
   await app.tapButton('Back');
   await app.tapButton('Back');
   await app.openScreen('Now', 'Start event');

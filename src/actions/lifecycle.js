@@ -9,12 +9,14 @@ import { refreshState } from './runMutation';
 import { cancelAllTimers, cancelTimer, setTimer } from './timers';
 import { processWebhookQueue } from './webhooks/processWebhookQueue';
 
-function scheduleMinuteTick(context) {
+function handleMinuteTick(context) {
   const dueAt = (Math.floor(getNow(context) / MS_PER_MINUTE) + 1) * MS_PER_MINUTE;
   setTimer(context, { name: 'minuteTick', dueAt }, () => {
-    scheduleMinuteTick(context);
-    runInBackground(context, refreshState(context));
+    runInBackground(context, handleMinuteTick(context));
   });
+  // Comes first, because the refresh drops items that are due from the schedule.
+  showDueBanners(context);
+  return refreshState(context);
 }
 
 async function enterForeground(context) {
@@ -24,9 +26,7 @@ async function enterForeground(context) {
   // Alarms set before the exact-alarm permission was granted stay inexact until they are set again.
   notifications.shouldRescheduleAll = services.systemSettings.needsExactAlarmPermission;
 
-  scheduleMinuteTick(context);
-  showDueBanners(context);
-  await refreshState(context);
+  await handleMinuteTick(context);
   await refreshPaidStatus(context);
 }
 

@@ -7,7 +7,7 @@ export function useFreeLimit(listName, editorScreenName) {
   const navigation = useNavigation();
   const canAdd = useAppState((state) => canAddItem(state, listName));
   const usageText = useAppState((state) =>
-    state.premium ? null : `${state[listName].length} of ${FREE_LIMITS[listName]} free`,
+    state.premium ? null : `${state[listName].length} of ${FREE_LIMITS[listName]} used`,
   );
   const openEditor = (params) =>
     canAdd

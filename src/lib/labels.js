@@ -21,7 +21,7 @@ export const UNIT_STANDARD_OPTIONS = [
   {
     value: 'std_au',
     label: 'Australian standard drinks',
-    description: '10 g of alcohol. A 30 ml nip is about one.',
+    description: '10 g of alcohol. About a 30 ml nip.',
     icon: 'wine-outline',
   },
   {

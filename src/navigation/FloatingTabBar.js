@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import { useTabBarSpace } from '../hooks/useTabBarSpace';
@@ -18,7 +19,7 @@ const TINT_OPACITY = Platform.OS === 'android' ? 0.98 : 0.8;
 
 export function FloatingTabBar({ state, navigation }) {
   const styles = useStyles();
-  const { mode } = useColors();
+  const { mode, background } = useColors();
   const { bottomEdge } = useTabBarSpace();
 
   function selectTab(route) {
@@ -28,7 +29,12 @@ export function FloatingTabBar({ state, navigation }) {
   }
 
   return (
-    <View style={[styles.area, { bottom: bottomEdge }]}>
+    <View style={[styles.area, { paddingBottom: bottomEdge }]}>
+      <LinearGradient
+        colors={[applyOpacity(background, 0), background]}
+        locations={[0, 0.7]}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.bar}>
         <BlurView intensity={50} tint={mode} style={[StyleSheet.absoluteFill, styles.blur]} />
         <View role="tablist" style={styles.tabs}>
@@ -63,7 +69,14 @@ export function FloatingTabBar({ state, navigation }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  area: { position: 'absolute', left: spacing.md, right: spacing.md, alignItems: 'center' },
+  area: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
+    alignItems: 'center',
+  },
   bar: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

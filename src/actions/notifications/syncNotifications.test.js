@@ -1,5 +1,12 @@
 import * as fc from 'fast-check';
-import { BEER, buildReminder, FOOD, getTimestampAt, WATER } from '../../../dev/testing/builders';
+import {
+  BEER,
+  buildReminder,
+  FOOD,
+  getTimeAt,
+  getTimestampAt,
+  WATER,
+} from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { DEFAULT_CO_PILOT } from '../../domain/coPilots';
 
@@ -86,4 +93,13 @@ test('resuming reschedules everything where exact alarms may have been granted',
   app.services.appState.setActive(true);
   await app.actions.waitUntilIdle();
   expect(schedule).toHaveBeenCalledTimes(6);
+});
+
+test('a reminder still shows when a late minute tick runs before its timer', async () => {
+  const app = await createTestApp();
+  app.actions.startLifecycle();
+  await app.startEventWith({ reminders: [buildReminder()] });
+  app.services.clock.setNow(getTimeAt(45));
+  await app.advanceMinutes(0);
+  expect(app.getState().banners).toMatchObject([{ body: 'Pace check' }]);
 });

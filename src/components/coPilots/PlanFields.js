@@ -18,7 +18,7 @@ function PlanPreview({ coPilot }) {
   const limitText = formatter.formatPlanAmount(getLimitGrams(coPilot));
   const sentence =
     limitMinutes > 0
-      ? `At this pace you’d reach your limit of ${limitText} after ${formatDuration(limitMinutes)}.`
+      ? `It takes ${formatDuration(limitMinutes)} to reach your limit of ${limitText}.`
       : `Your whole limit of ${limitText} is allowed from the start.`;
   return (
     <LeadCard tone="green" gap="xs">

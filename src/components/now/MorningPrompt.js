@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
 import { isMorningRatingDue } from '../../domain/events';
 import { useActions } from '../../hooks/useActions';
 import { useDrinkingDate } from '../../hooks/useClock';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
 import { RATING_LABELS } from '../../lib/labels';
 import { getEventQuery, getLastEventQuery } from '../../store/historyQueries';
+import { spacing } from '../../theme/tokens';
 import { Card, Column, IconButton, RatingField, Row, Text } from '../ui';
 
 /** Asks once, on the day after the last event, for its next-morning rating. */
@@ -20,7 +22,7 @@ export function MorningPrompt() {
       isMorningPromptDismissed: true,
     });
   return (
-    <Card gap="xs">
+    <Card gap="xs" style={styles.card}>
       <Row>
         <Column isFlexible>
           <Text variant="subheading">How do you feel today?</Text>
@@ -39,3 +41,7 @@ export function MorningPrompt() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
+});

@@ -19,17 +19,15 @@ export function Photo({ fileName, label, width, height, contentFit = 'cover', on
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={isMissing ? `${label}, missing from this phone` : label}
-      style={[styles.frame, { width, height }, style]}
-    >
+    <View style={[styles.frame, { width, height }, style]}>
       {isMissing ? (
-        <Icon name="image-outline" size={28} color="foregroundTertiary" />
+        <View accessible role="img" aria-label={`${label}, missing from this phone`}>
+          <Icon name="image-outline" size={28} color="foregroundTertiary" />
+        </View>
       ) : (
         <Image
           source={{ uri: photoStore.getPhotoUri(fileName) }}
+          accessible
           accessibilityLabel={label}
           contentFit={contentFit}
           cachePolicy="memory"

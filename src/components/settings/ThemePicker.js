@@ -7,23 +7,28 @@ import { createThemedStyles, PaletteContext, useColors } from '../../theme/Theme
 import { radii, spacing } from '../../theme/tokens';
 import { Cat, Column, Grid, Icon, RadioMark, Row, Text, Touchable } from '../ui';
 
-function MiniatureScreen() {
+function MiniatureScreen({ isLarge }) {
   const styles = useStyles();
   return (
-    <Column gap="xs" style={styles.screen}>
-      <Column gap="sm" style={styles.card}>
+    <Column gap="xs" style={[styles.screen, { height: isLarge ? 220 : 144 }]}>
+      <Column gap="xs" style={[styles.card, styles.leadCard]}>
         <Row gap="xs">
           <Column gap="xs" isFlexible>
             <View style={styles.titleLine} />
             <View style={styles.textLine} />
           </Column>
-          <Cat size={28} />
+          <Cat size={isLarge ? 54 : 28} />
         </Row>
         <View style={styles.button} />
       </Column>
-      <Row gap="xs">
+      <Row gap="xs" align="stretch" isFlexible>
         <View style={[styles.card, styles.tile]} />
         <View style={[styles.card, styles.tile]} />
+      </Row>
+      <Row justify="space-around" style={styles.card}>
+        <View style={[styles.tab, styles.selectedTab]} />
+        <View style={styles.tab} />
+        <View style={styles.tab} />
       </Row>
     </Column>
   );
@@ -46,7 +51,7 @@ export function ThemePicker({ themes, value, onChange }) {
       >
         <View style={[styles.ring, isSelected && styles.selectedRing]}>
           <PaletteContext value={PALETTES[theme][mode]}>
-            <MiniatureScreen />
+            <MiniatureScreen isLarge={themes.length <= 2} />
           </PaletteContext>
         </View>
         <Row gap="xs" justify="center" style={styles.label}>
@@ -84,7 +89,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.cardInset,
   },
   card: { padding: spacing.sm - 2, borderRadius: radii.small, backgroundColor: colors.card },
-  tile: { flex: 1, height: 30 },
+  leadCard: { flex: 2, justifyContent: 'space-evenly' },
+  tile: { flex: 1 },
+  tab: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.outlineStrong },
+  selectedTab: { backgroundColor: colors.primary },
   titleLine: { height: 6, width: '85%', borderRadius: 3, backgroundColor: colors.foreground },
   textLine: {
     height: 4,

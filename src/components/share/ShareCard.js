@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { PALETTES } from '../../theme/palettes';
 import {
@@ -7,7 +8,7 @@ import {
   useColors,
   useThemeName,
 } from '../../theme/ThemeProvider';
-import { radii, spacing } from '../../theme/tokens';
+import { applyOpacity, radii, spacing } from '../../theme/tokens';
 import { RatingSummary } from '../events/RatingSummary';
 import { Photo } from '../photos/Photo';
 import { Sticker } from '../stickers/Sticker';
@@ -28,14 +29,35 @@ function Glow() {
   );
 }
 
+function PhotoHeader({ fileName, onSettled }) {
+  const styles = useStyles();
+  const { card } = useColors();
+  return (
+    <View style={styles.photoHeader}>
+      <Photo
+        fileName={fileName}
+        label="Cover photo"
+        height={210}
+        onSettled={onSettled}
+        style={styles.photo}
+      />
+      <LinearGradient
+        colors={[applyOpacity(card, 0), applyOpacity(card, 0.8), card]}
+        locations={[0.4, 0.72, 1]}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
 function CardBody({ content, stickerId, onPhotoSettled, ...viewProps }) {
   const styles = useStyles();
   const { title, date, mainFigure, figures, ratings, photoUri, notes } = content;
   return (
     // The captured view is opaque and square, because messengers fill transparency with black.
     <View collapsable={false} testID="share-card" style={styles.card} {...viewProps}>
-      <Glow />
-      <Row gap="sm">
+      {photoUri ? <PhotoHeader fileName={photoUri} onSettled={onPhotoSettled} /> : <Glow />}
+      <Row gap="sm" style={photoUri && styles.titleOverPhoto}>
         <Column isFlexible>
           {date && (
             <Text variant="eyebrow" color="onPrimaryContainer">
@@ -46,9 +68,7 @@ function CardBody({ content, stickerId, onPhotoSettled, ...viewProps }) {
         </Column>
         {stickerId ? <Sticker stickerId={stickerId} size={96} /> : <Cat mood="happy" size={76} />}
       </Row>
-      {photoUri && (
-        <Photo fileName={photoUri} label="Cover photo" height={170} onSettled={onPhotoSettled} />
-      )}
+
       {mainFigure && (
         <Column>
           <MainFigure value={mainFigure.value} unit={mainFigure.label} />
@@ -107,5 +127,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   glow: { position: 'absolute', top: 0, right: 0 },
+  photoHeader: { position: 'absolute', top: 0, left: 0, right: 0 },
+  photo: { borderRadius: 0 },
+  titleOverPhoto: { marginTop: 112 },
   brand: { marginTop: 'auto', paddingTop: spacing.md },
 }));

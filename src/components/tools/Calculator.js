@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { UNIT_STANDARDS } from '../../domain/alcohol';
 import { parseDecimal } from '../../domain/numbers';
 import { STANDARD_SERVINGS } from '../../domain/seedData';
 import { useActions } from '../../hooks/useActions';
@@ -9,16 +10,18 @@ import { useFreeLimit } from '../../hooks/useFreeLimit';
 import { useSettings } from '../../hooks/useRuntime';
 import { createVolumeValue } from '../../lib/fieldSchemas';
 import { calculatorFormSchema, PROOF_PER_ABV, PROOF_RANGE } from '../../lib/forms/calculatorForm';
-import { UNIT_STANDARD_OPTIONS } from '../../lib/labels';
+import { UNIT_LABELS } from '../../lib/labels';
 import { DRINK_SIZES_ML } from '../../lib/servings';
 import { StrengthField, VolumeField } from '../entries/DrinkInputs';
-import { Button, FormField, Row, SegmentedControl, SelectField } from '../ui';
+import { Button, Column, FormField, Row, SegmentedControl, SelectField } from '../ui';
 import { CalculatorResult } from './CalculatorResult';
 
 const SCALE_OPTIONS = [
   { value: 'abv', label: '% ABV' },
   { value: 'proof', label: 'US proof' },
 ];
+
+const STANDARD_OPTIONS = UNIT_STANDARDS.map((value) => ({ value, label: UNIT_LABELS[value].name }));
 
 export function Calculator() {
   const actions = useActions();
@@ -27,7 +30,7 @@ export function Calculator() {
   const { openEditor } = useFreeLimit('presets', 'PresetEditor');
   const [chosenStandard, setChosenStandard] = useState(null);
   const unitStandard = chosenStandard ?? settings.unitStandard;
-  const { wine } = STANDARD_SERVINGS[settings.unitStandard];
+  const { spirit, wine, beer } = STANDARD_SERVINGS[settings.unitStandard];
   const { control, handleSubmit, setValue } = useForm({
     mode: 'onChange',
     resolver: zodResolver(calculatorFormSchema),
@@ -61,7 +64,10 @@ export function Calculator() {
         control={control}
         name="volume"
         component={VolumeField}
-        sizesMl={DRINK_SIZES_ML[settings.unitStandard]}
+        sizesMl={[
+          ...[spirit, wine, beer].map(({ volumeMl }) => volumeMl),
+          DRINK_SIZES_ML[settings.unitStandard].at(-1),
+        ]}
       />
       <FormField
         control={control}
@@ -69,13 +75,24 @@ export function Calculator() {
         component={StrengthField}
         {...(values.scale === 'proof' && { label: 'Strength (US proof)', step: 1, ...PROOF_RANGE })}
       />
-      <SegmentedControl options={SCALE_OPTIONS} value={values.scale} onChange={changeScale} />
-      <SelectField
-        label="Standard"
-        options={UNIT_STANDARD_OPTIONS}
-        value={unitStandard}
-        onChange={setChosenStandard}
-      />
+      <Row gap="sm" align="flex-start">
+        <Column isFlexible>
+          <SegmentedControl
+            label="Strength in"
+            options={SCALE_OPTIONS}
+            value={values.scale}
+            onChange={changeScale}
+          />
+        </Column>
+        <Column isFlexible>
+          <SelectField
+            label="Standard"
+            options={STANDARD_OPTIONS}
+            value={unitStandard}
+            onChange={setChosenStandard}
+          />
+        </Column>
+      </Row>
       <Row gap="sm">
         <Button
           label="Save as preset"

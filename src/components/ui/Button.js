@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.field,
   },
   primary: { backgroundColor: colors.primary },
-  outlined: { borderWidth: 1, borderColor: colors.outlineStrong },
+  outlined: { borderWidth: 1, borderColor: colors.outlineStrong, backgroundColor: colors.card },
   tonal: { backgroundColor: colors.cardInset },
   water: { backgroundColor: colors.waterContainer },
   destructive: { backgroundColor: colors.paceRedContainer },

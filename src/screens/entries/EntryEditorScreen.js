@@ -3,7 +3,7 @@ import { LiveUnits } from '../../components/entries/DrinkInputs';
 import { EntryTypeField, FIELDS_BY_TYPE } from '../../components/entries/EntryFields';
 import { PastTimeField } from '../../components/entries/PastTimeField';
 import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
-import { Button, DateTimeField, EditorScreen, FormField } from '../../components/ui';
+import { Button, DateTimeField, Divider, EditorScreen, FormField } from '../../components/ui';
 import { ENTRY_TYPE_LABELS } from '../../lib/labels';
 import { useEntryEditor } from './useEntryEditor';
 
@@ -36,7 +36,12 @@ export function EntryEditorScreen({ route }) {
         )
       }
     >
-      {!entry && <FormField control={form.control} name="type" component={EntryTypeField} />}
+      {!entry && (
+        <>
+          <FormField control={form.control} name="type" component={EntryTypeField} />
+          <Divider />
+        </>
+      )}
       <TypeFields form={form} photoPicker={photoPicker} />
       {entry || at ? (
         <FormField control={form.control} name="at" component={DateTimeField} label="When" />

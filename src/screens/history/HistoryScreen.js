@@ -63,7 +63,7 @@ function EmptyHistory({ searchText, onClearSearch }) {
 
 export function HistoryScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
-  const query = useHistoryRows(searchText);
+  const { query, handleVisibleRows } = useHistoryRows(searchText);
   const yesterday = shiftDate(useDrinkingDate(), -1);
   const contentStyle = useTabContentStyle();
   const listRef = useRef(null);
@@ -94,8 +94,7 @@ export function HistoryScreen({ navigation }) {
         ref={listRef}
         data={query.data}
         renderItem={({ item }) => <HistoryRow row={item} />}
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-        onEndReachedThreshold={1.5}
+        onViewableItemsChanged={handleVisibleRows}
         ListEmptyComponent={
           query.isSuccess ? (
             <EmptyHistory searchText={searchText.trim()} onClearSearch={() => setSearchText('')} />

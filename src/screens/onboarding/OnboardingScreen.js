@@ -3,11 +3,10 @@ import {
   ExactAlarmNotice,
   PermissionNotice,
 } from '../../components/notifications/NotificationNotices';
-import { ReminderPreview } from '../../components/notifications/ReminderPreview';
+import { LockScreenSample } from '../../components/onboarding/LockScreenSample';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { ThemePicker } from '../../components/settings/ThemePicker';
 import { Button, OptionCards, SegmentedControl } from '../../components/ui';
-import { DEFAULT_CO_PILOT } from '../../domain/coPilots';
 import { FREE_THEMES } from '../../domain/freeTier';
 import { useActions } from '../../hooks/useActions';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -92,14 +91,15 @@ export function OnboardingScreen() {
       ),
     },
     {
-      mood: isDenied ? 'concerned' : 'attentive',
-      title: 'Keep your phone locked',
-      subtitle: 'I’ll show your pace on the lock screen, where one tap logs a drink.',
+      mood: 'attentive',
+      title: isDenied ? 'No problem' : 'Keep your phone locked',
+      subtitle: isDenied
+        ? 'You can change your mind at any time.'
+        : 'I’ll show your pace on the lock screen, where one tap logs a drink.',
       children: (
         <>
-          {isDenied && <PermissionNotice />}
           <ExactAlarmNotice />
-          <ReminderPreview reminder={DEFAULT_CO_PILOT.reminders[0]} coPilot={DEFAULT_CO_PILOT} />
+          {isDenied ? <PermissionNotice /> : <LockScreenSample />}
         </>
       ),
       footer: <PermissionButtons onFinish={() => completeOnboarding({ unitStandard })} />,
