@@ -1,4 +1,5 @@
 import { removeById } from './collections';
+import { sortByTime } from './dates';
 import { extendEventSpan, getLastActivityTimestamp } from './events';
 import { SEED_TIMESTAMP } from './seedData';
 import { closeChallenges, isChallengeOpen } from './soberChallenge';
@@ -43,8 +44,9 @@ export function mergeWebhooks(localWebhooks, importedWebhooks) {
 
 /** Only one challenge runs at a time, so of several open ones the latest to start continues. */
 export function mergeChallenges(localChallenges, importedChallenges, now) {
-  const challenges = mergeItems(localChallenges, importedChallenges).sort(
-    (first, second) => Date.parse(first.startDate) - Date.parse(second.startDate),
+  const challenges = sortByTime(
+    mergeItems(localChallenges, importedChallenges),
+    ({ startDate }) => startDate,
   );
   const openChallenge = challenges.findLast((challenge) => isChallengeOpen(challenge, now));
   if (!openChallenge) return challenges;

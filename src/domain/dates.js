@@ -46,8 +46,20 @@ export function getDrinkingDate(timestamp) {
   return Number(timestamp.slice(11, 13)) < DRINKING_DAY_START_HOUR ? shiftDate(date, -1) : date;
 }
 
+/** Returns `items` sorted by the instant of `getTimestamp(item)`, oldest first. */
+export function sortByTime(items, getTimestamp) {
+  return items
+    .map((item) => ({ item, timeMs: Date.parse(getTimestamp(item)) }))
+    .sort((first, second) => first.timeMs - second.timeMs)
+    .map(({ item }) => item);
+}
+
 export function getMonth(date) {
   return date.slice(0, 7);
+}
+
+export function listYears(months) {
+  return [...new Set(months.map((month) => month.slice(0, 4)))];
 }
 
 export function shiftDate(date, dayCount) {

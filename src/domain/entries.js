@@ -1,6 +1,6 @@
 import { calculateAlcoholGrams, isAlcoholic } from './alcohol';
 import { sumBy } from './collections';
-import { createTimestamp } from './dates';
+import { createTimestamp, sortByTime } from './dates';
 
 export const UNDO_TIMEOUT_MS = 5000;
 
@@ -35,10 +35,7 @@ export function getDefaultEntryTimestamp(date) {
 
 /** Sorts oldest first. Entries with equal times keep their order. */
 export function sortEntries(entries) {
-  return entries
-    .map((entry) => ({ entry, timeMs: Date.parse(entry.at) }))
-    .sort((first, second) => first.timeMs - second.timeMs)
-    .map(({ entry }) => entry);
+  return sortByTime(entries, (entry) => entry.at);
 }
 
 export function filterByType(entries, type) {

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { sumBy } from './collections';
 import { calculateGreenShare } from './pace';
 
@@ -23,8 +22,6 @@ const PREDICATES = {
 function mapTotals(getValue) {
   return Object.fromEntries(Object.keys(PREDICATES).map((name) => [name, getValue(name)]));
 }
-
-export const eventTotalsSchema = z.object(mapTotals(() => z.number()));
 
 export function countEventTotals(eventSummaries) {
   return mapTotals((name) => eventSummaries.filter(PREDICATES[name]).length);

@@ -60,5 +60,9 @@ export function createDayRepository({ jsonStore, historyIndex, summaryCache }) {
     await completePendingMove();
   }
 
-  return { readEntries, readDays, updateEntries, moveEntry, recoverInterruptedMove };
+  function resetMemory() {
+    pendingMove = null;
+  }
+
+  return { resetMemory, readEntries, readDays, updateEntries, moveEntry, recoverInterruptedMove };
 }

@@ -14,6 +14,8 @@ import {
  * tolerate an item that points to nothing. A damaged index is recomputed from a full scan.
  */
 export function createHistoryIndex(jsonStore) {
+  // Months known to be indexed, so that most writes need not read the index.
+  const knownMonths = new Set();
   async function scanValues(keyPrefix, getDescriptor) {
     const keys = (await jsonStore.listKeys()).filter((key) => key.startsWith(keyPrefix));
     const { values } = await jsonStore.readMany(
@@ -58,12 +60,13 @@ export function createHistoryIndex(jsonStore) {
   }
 
   async function addMonths(months) {
-    if (months.length === 0) return;
+    if (months.every((month) => knownMonths.has(month))) return;
     const indexedMonths = await listMonths();
     const newMonths = months.filter((month) => !indexedMonths.includes(month));
     if (newMonths.length > 0) {
       await jsonStore.writeValue(MONTH_INDEX, [...newMonths, ...indexedMonths]);
     }
+    months.forEach((month) => knownMonths.add(month));
   }
 
   async function addEventId(eventId, months) {
@@ -78,5 +81,13 @@ export function createHistoryIndex(jsonStore) {
 
   const writeActiveEventId = (eventId) => jsonStore.writeValue(ACTIVE_EVENT_ID, eventId);
 
-  return { readActiveEventId, writeActiveEventId, listMonths, listEventIds, addMonths, addEventId };
+  return {
+    readActiveEventId,
+    writeActiveEventId,
+    listMonths,
+    listEventIds,
+    addMonths,
+    addEventId,
+    resetMemory: () => knownMonths.clear(),
+  };
 }

@@ -1,14 +1,16 @@
 // Bulk reads and writes of the whole history, for export and import.
 import { mergeEventRecords, mergeItems, shouldReplace } from '../domain/backupMerge';
 import { groupBy, splitIntoChunks } from '../domain/collections';
-import { getDrinkingDate } from '../domain/dates';
+import { getDrinkingDate, sortByTime } from '../domain/dates';
 import { DAY_KEY_PREFIX, EVENT_KEY_PREFIX } from './keys';
 
 const READ_CHUNK_SIZE = 100;
 
 /** Lists the keys themselves rather than the indexes, so that nothing stored can be missed. */
 async function readInChunks(storage, keyPrefix, readChunk) {
-  const keys = (await storage.jsonStore.listKeys()).filter((key) => key.startsWith(keyPrefix));
+  const keys = (await storage.jsonStore.listKeys())
+    .filter((key) => key.startsWith(keyPrefix))
+    .sort();
   const results = [];
   for (const chunk of splitIntoChunks(keys, READ_CHUNK_SIZE)) {
     results.push(await readChunk(chunk.map((key) => key.slice(keyPrefix.length))));
@@ -21,7 +23,10 @@ const readAllDays = (storage) => readInChunks(storage, DAY_KEY_PREFIX, storage.d
 export async function readAllHistory(storage) {
   const eventResults = await readInChunks(storage, EVENT_KEY_PREFIX, storage.events.readRecords);
   const dayResults = await readAllDays(storage);
-  const records = eventResults.flatMap((result) => result.records);
+  const records = sortByTime(
+    eventResults.flatMap((result) => result.records),
+    ({ event }) => event.startedAt,
+  );
   return {
     events: records.map(({ event }) => event),
     entries: [...records, ...dayResults].flatMap(({ entries }) => entries),

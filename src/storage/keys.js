@@ -1,11 +1,10 @@
 // The descriptors of the history keys. docs/data-format.md lists every key.
 import { z } from 'zod';
-import { eventTotalsSchema } from '../domain/eventTotals';
 import { dateSchema, idSchema } from '../domain/schemas/common';
 import { entrySchema } from '../domain/schemas/entry';
 import { eventRecordSchema } from '../domain/schemas/event';
 import { settingsSchema } from '../domain/schemas/settings';
-import { monthSummarySchema } from '../domain/schemas/summary';
+import { storedSummarySchema } from '../domain/schemas/summary';
 
 const entryListSchema = z.array(entrySchema);
 const indexSchema = z.array(z.string());
@@ -15,11 +14,7 @@ export const DAY_KEY_PREFIX = 'day:';
 
 export const ACTIVE_EVENT_ID = { key: 'activeEventId', schema: idSchema, isDerived: true };
 export const MONTH_INDEX = { key: 'months', schema: indexSchema, isDerived: true };
-export const LIFETIME_SUMMARY = {
-  key: 'summary:lifetime',
-  schema: eventTotalsSchema,
-  isDerived: true,
-};
+
 export const PENDING_ENTRY_MOVE = {
   key: 'pendingEntryMove',
   schema: z.object({ entry: entrySchema, sourceDate: dateSchema }),
@@ -42,14 +37,9 @@ export const getEventIndexDescriptor = (month) => ({
   isDerived: true,
 });
 
-export const getMonthSummaryDescriptor = (month) => ({
-  key: `summary:${month}`,
-  schema: monthSummarySchema,
-  isDerived: true,
-});
-
-export const getYearSummaryDescriptor = (year) => ({
-  key: `summary:${year}`,
-  schema: eventTotalsSchema,
+/** `period` is a month, a year or 'lifetime'. */
+export const getSummaryDescriptor = (period) => ({
+  key: `summary:${period}`,
+  schema: storedSummarySchema,
   isDerived: true,
 });

@@ -1,4 +1,6 @@
-import { getMonthSummaryDescriptor, getYearSummaryDescriptor, LIFETIME_SUMMARY } from './keys';
+import { listYears } from '../domain/dates';
+import { SUMMARY_VERSION } from '../domain/schemas/summary';
+import { getSummaryDescriptor } from './keys';
 
 /** Summaries are removed before a write that affects them and rebuilt when missing or damaged. */
 export function createSummaryCache({ jsonStore, enqueueWrite, logger }) {
@@ -6,15 +8,9 @@ export function createSummaryCache({ jsonStore, enqueueWrite, logger }) {
 
   /** Removes the summaries of `months`, then calls `writeHistory`. Runs in the write queue. */
   async function invalidateAndWrite({ months, affectsEventTotals }, writeHistory) {
-    const descriptors = months.map(getMonthSummaryDescriptor);
-    if (affectsEventTotals) {
-      descriptors.push(
-        LIFETIME_SUMMARY,
-        ...months.map((month) => getYearSummaryDescriptor(month.slice(0, 4))),
-      );
-    }
+    const periods = affectsEventTotals ? [...months, ...listYears(months), 'lifetime'] : months;
     try {
-      await jsonStore.removeKeys([...new Set(descriptors.map(({ key }) => key))]);
+      await jsonStore.removeKeys(periods.map((period) => getSummaryDescriptor(period).key));
       await writeHistory();
     } finally {
       historyRevision += 1;
@@ -25,15 +21,18 @@ export function createSummaryCache({ jsonStore, enqueueWrite, logger }) {
    * Builds outside the write queue, so that a rebuild never delays a tap, and stores the result
    * only if history did not change meanwhile. Calling it from a queued write would deadlock.
    */
-  async function readOrBuild(descriptor, buildSummary) {
-    const cachedSummary = await jsonStore.readValue(descriptor);
-    if (cachedSummary) return cachedSummary;
+  async function readOrBuild(period, buildSummary) {
+    const descriptor = getSummaryDescriptor(period);
+    const stored = await jsonStore.readValue(descriptor);
+    if (stored) return stored.summary;
 
     const revisionAtStart = historyRevision;
     const summary = await buildSummary();
     // A failed cache write is only logged: history must stay readable on a full disk.
     await enqueueWrite(async () => {
-      if (historyRevision === revisionAtStart) await jsonStore.writeValue(descriptor, summary);
+      if (historyRevision === revisionAtStart) {
+        await jsonStore.writeValue(descriptor, { version: SUMMARY_VERSION, summary });
+      }
     }).catch(logger.logError);
     return summary;
   }

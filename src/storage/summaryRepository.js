@@ -1,7 +1,7 @@
-import { listMonthDates, shiftDate } from '../domain/dates';
+import { listMonthDates, listYears, shiftDate } from '../domain/dates';
 import { countEventTotals, sumEventTotals } from '../domain/eventTotals';
 import { summarizeMonth } from '../domain/summaries';
-import { getMonthSummaryDescriptor, getYearSummaryDescriptor, LIFETIME_SUMMARY } from './keys';
+import { normalizeSearchText } from '../lib/text';
 
 /** None of these functions may be called from inside the write queue. */
 export function createSummaryRepository({ historyIndex, summaryCache, events, days }) {
@@ -17,30 +17,34 @@ export function createSummaryRepository({ historyIndex, summaryCache, events, da
   }
 
   function readMonthSummary(month) {
-    return summaryCache.readOrBuild(getMonthSummaryDescriptor(month), () =>
-      buildMonthSummary(month),
-    );
+    return summaryCache.readOrBuild(month, () => buildMonthSummary(month));
   }
 
-  function readYearTotals(year, months) {
-    return summaryCache.readOrBuild(getYearSummaryDescriptor(year), async () => {
-      const yearMonths = months.filter((month) => month.startsWith(year));
-      const summaries = await Promise.all(yearMonths.map(readMonthSummary));
-      return countEventTotals(summaries.flatMap((summary) => summary.events));
+  /** `searchTitles` lets a search skip a year without reading its months. */
+  function readYearSummary(year) {
+    return summaryCache.readOrBuild(year, async () => {
+      const months = (await historyIndex.listMonths()).filter((month) => month.startsWith(year));
+      const monthSummaries = await Promise.all(months.map(readMonthSummary));
+      const eventSummaries = monthSummaries.flatMap((summary) => summary.events);
+      return {
+        totals: countEventTotals(eventSummaries),
+        searchTitles: [...new Set(eventSummaries.map(({ title }) => title))].map(
+          normalizeSearchText,
+        ),
+      };
     });
   }
 
   /** Sums per-year totals, so that a rebuild after landing reads one year of months. */
   function readLifetimeTotals() {
-    return summaryCache.readOrBuild(LIFETIME_SUMMARY, async () => {
-      const months = await historyIndex.listMonths();
+    return summaryCache.readOrBuild('lifetime', async () => {
       const yearTotals = [];
-      for (const year of new Set(months.map((month) => month.slice(0, 4)))) {
-        yearTotals.push(await readYearTotals(year, months));
+      for (const year of listYears(await historyIndex.listMonths())) {
+        yearTotals.push((await readYearSummary(year)).totals);
       }
       return sumEventTotals(yearTotals);
     });
   }
 
-  return { readMonthSummary, readLifetimeTotals };
+  return { readMonthSummary, readYearSummary, readLifetimeTotals };
 }

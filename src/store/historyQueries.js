@@ -1,5 +1,5 @@
 // Each get...Query function returns react-query options.
-import { getDrinkingDate, getMonth } from '../domain/dates';
+import { getDrinkingDate, getMonth, listYears } from '../domain/dates';
 import { normalizeSearchText } from '../lib/text';
 import { readEntriesCovering } from '../storage/historyReads';
 
@@ -23,9 +23,21 @@ function filterMonth({ month, events, days, unreadableKeys }, searchText) {
   return { month, events: matchingEvents, days: [], waterDays: [], unreadableKeys: [] };
 }
 
+async function listCandidateMonths({ historyIndex, summaries }, searchText) {
+  const months = await historyIndex.listMonths();
+  if (searchText === '') return months;
+
+  const matchingYears = [];
+  for (const year of listYears(months)) {
+    const { searchTitles } = await summaries.readYearSummary(year);
+    if (searchTitles.some((title) => title.includes(searchText))) matchingYears.push(year);
+  }
+  return months.filter((month) => matchingYears.includes(month.slice(0, 4)));
+}
+
 /** Reads months from `startMonth` (null for the newest) backwards until they fill a page. */
 async function readHistoryPage(storage, startMonth, searchText) {
-  const remainingMonths = (await storage.historyIndex.listMonths()).filter(
+  const remainingMonths = (await listCandidateMonths(storage, searchText)).filter(
     (month) => startMonth === null || month <= startMonth,
   );
   const months = [];

@@ -6,17 +6,17 @@ import { EMPTY_USER_STATE } from '../../store/appStore';
 import { getTimestamp, saveStateValue } from '../contextHelpers';
 
 async function eraseAndReseed(context, settings) {
-  const { jsonStore, summaryCache } = context.storage;
+  const { jsonStore, summaryCache, historyIndex, days } = context.storage;
   const { notifier, photoStore, files } = context.services;
 
   await notifier.cancel((await notifier.listPending()).map(({ id }) => id));
   await notifier.dismissAll();
+  historyIndex.resetMemory();
+  days.resetMemory();
   const keys = (await jsonStore.listKeys()).filter(
     (key) => key !== FORMAT_VERSION_KEY && key !== PENDING_DELETION.key,
   );
   await summaryCache.invalidateAndWrite({ months: [] }, () => jsonStore.removeKeys(keys));
-  // Reloading the removed journal clears a move that is still held in memory.
-  await context.storage.days.recoverInterruptedMove();
   await photoStore.deleteAllPhotos();
   await files.clearCache();
 

@@ -17,7 +17,7 @@ import { getTimestamp } from '../contextHelpers';
 import { ensureStateLoaded } from '../loadState';
 import { runSteps, skipUnreadable } from './transferSteps';
 
-const CSV_CHUNK_SIZE = 1000;
+const ENTRY_CHUNK_SIZE = 250;
 
 async function readBackupData(context) {
   await ensureStateLoaded(context);
@@ -47,14 +47,19 @@ async function readBackupData(context) {
 
 function listArchiveSteps({ photoStore }, zip, data) {
   const eventTitles = new Map(data.events.map(({ id, title }) => [id, title]));
+  const entryChunks = splitIntoChunks(data.entries, ENTRY_CHUNK_SIZE);
   return [
     () => zip.startMember(DATA_FILE_NAME),
-    () => zip.appendText(JSON.stringify(data)),
+    // `entries` is the last property, so its array stays open and is filled one chunk at a time.
+    () => zip.appendText(JSON.stringify({ ...data, entries: [] }).slice(0, -']}'.length)),
+    ...entryChunks.map(
+      (entries, index) => () =>
+        zip.appendText((index > 0 ? ',' : '') + JSON.stringify(entries).slice(1, -1)),
+    ),
+    () => zip.appendText(']}'),
     () => zip.startMember('entries.csv'),
     () => zip.appendText(CSV_HEADER),
-    ...splitIntoChunks(data.entries, CSV_CHUNK_SIZE).map(
-      (entries) => () => zip.appendText(formatCsvRows(entries, eventTitles)),
-    ),
+    ...entryChunks.map((entries) => () => zip.appendText(formatCsvRows(entries, eventTitles))),
     ...listBackupPhotos(data)
       .filter((fileName) => photoStore.hasPhoto(fileName))
       .map((fileName) => async () => {
