@@ -12,8 +12,8 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/{navigation,screens,components,hooks,services}/**/*.test.js'],
-    // Metro builds this package from its source; the worklets in its CommonJS build do not run.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    // Metro builds these packages from source; the worklets in their CommonJS builds do not run.
+    moduleNameMapper: { '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '$1/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPhoneTests.js'],
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },

@@ -10,7 +10,7 @@ import { listReminderPhotos } from '../domain/photos';
 import { assertCanAddItem } from './billing';
 import { getNow, getTimestamp, saveStateValue } from './contextHelpers';
 import { saveEventRecord } from './events/eventWrites';
-import { showAlertBanners } from './notifications/banners';
+import { announceAlerts } from './notifications/banners';
 import { writeAndReleasePhotos } from './photos/photoCleanup';
 import { runMutation } from './runMutation';
 import { cancelUnsentDeliveries } from './webhooks/alertDeliveries';
@@ -61,6 +61,6 @@ export function applyCoPilotToActiveEvent(context, coPilot) {
     );
     const firedAlerts = fireLimitAlerts(record, { firedTime: getNow(context) });
     await saveEventRecord(context, addFiredAlerts(record, firedAlerts), activeRecord);
-    showAlertBanners(context, firedAlerts);
+    announceAlerts(context, firedAlerts);
   });
 }

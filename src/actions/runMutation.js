@@ -3,6 +3,7 @@ import { runInBackground } from './backgroundTasks';
 import { getNow } from './contextHelpers';
 import { recordDueAlerts } from './events/recordDueAlerts';
 import { ensureStateLoaded } from './loadState';
+import { announceAlerts } from './notifications/banners';
 import { syncNotifications } from './notifications/syncNotifications';
 import { enqueueAlertDeliveries } from './webhooks/alertDeliveries';
 import { processWebhookQueue } from './webhooks/processWebhookQueue';
@@ -17,7 +18,13 @@ export async function runMutation(context, mutate) {
     await recordDueAlerts(context);
     // Must precede `mutate`, which may land the event that the deliveries derive from.
     await enqueueAlertDeliveries(context);
-    return mutate();
+    const value = await mutate();
+    // A backdated start or a deleted entry can make an alert overdue that was never scheduled.
+    await recordDueAlerts(context).then(
+      (firedAlerts) => announceAlerts(context, firedAlerts),
+      context.services.logger.logError,
+    );
+    return value;
   });
   context.store.setState({ now: getNow(context) });
 

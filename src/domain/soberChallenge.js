@@ -14,9 +14,8 @@ export function getChallengeEndTime({ startDate, targetDays }) {
 
 /** Returns the epoch milliseconds at which the challenge is won or was cancelled. */
 export function getChallengeCloseMs(challenge) {
-  return challenge.cancelledAt
-    ? Date.parse(challenge.cancelledAt)
-    : getChallengeEndTime(challenge).getTime();
+  const cancelledMs = challenge.cancelledAt ? Date.parse(challenge.cancelledAt) : Infinity;
+  return Math.min(cancelledMs, getChallengeEndTime(challenge));
 }
 
 export function isChallengeOpen(challenge, now) {

@@ -1,5 +1,6 @@
 // Builds notifications for the Notifier and the in-app banner.
 // `state` is `{ record, presets, settings, formatter, now }`; `record` is null without an event.
+import { isLimitAlert } from '../domain/alerts';
 import { getEventTone } from '../domain/coPilots';
 import { calculateGreenTime, calculatePace } from '../domain/pace';
 import { ALERT_LABELS, getAlertMessage } from './alertText';
@@ -34,7 +35,7 @@ const CONTENT_BUILDERS = {
     const { title } = ALERT_LABELS[alert.kind];
     const hasOwnButton = alert.kind === 'water' || alert.kind === 'food';
     return {
-      title: alert.kind === 'over_limit' ? title : `${title}. ${describeLight(pace, state)}`,
+      title: isLimitAlert(alert) ? title : `${title}. ${describeLight(pace, state)}`,
       body: getAlertMessage(alert, getEventTone(state.record.event, state.settings)),
       buttons: hasOwnButton ? [createKindButton(alert.kind, state)] : [],
     };
@@ -83,13 +84,13 @@ export function createScheduledNotification(item, state) {
 }
 
 /** When one drink crosses both thresholds, only the over-limit alert is shown. */
-export function createLimitAlertNotifications(firedAlerts, state) {
+export function createAlertNotifications(firedAlerts, state) {
   const overLimitAlerts = firedAlerts.filter(({ alert }) => alert.kind === 'over_limit');
   return (overLimitAlerts.length > 0 ? overLimitAlerts : firedAlerts).map(({ id, alert }) => {
     const pace = calculatePace({ ...state.record, now: state.now });
     return createNotification({
       id,
-      sourceId: alert.id,
+      sourceId: isLimitAlert(alert) ? 'limit' : alert.id,
       kind: 'alert',
       ...CONTENT_BUILDERS.alert({ source: alert, pace }, state),
     });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { BEER } from '../../dev/testing/builders';
+import { BEER, WATER } from '../../dev/testing/builders';
 import { failStorageCalls } from '../../dev/testing/createTestApp';
 import {
   expectText,
@@ -42,10 +42,11 @@ test('the error boundary leads back to Now', async () => {
 });
 
 test.each([
-  ['a minute tick', (app) => app.advanceMinutes(1)],
-  ['a logged drink', (app) => app.logEntries(BEER)],
-])('%s re-renders no text on another tab', async (_, causeChange) => {
-  const app = await renderApp({ scenario: 'active-green' });
+  ['a minute tick', 'empty-history', (app) => app.advanceMinutes(1)],
+  ['a minute tick', 'active-green', (app) => app.advanceMinutes(1)],
+  ['a logged drink', 'active-green', (app) => app.logEntries(BEER)],
+])('%s in %s re-renders no text on another tab', async (_, scenario, causeChange) => {
+  const app = await renderApp({ scenario, prepare: (testApp) => testApp.logEntries(WATER) });
   for (const tabName of ['History', 'Stats', 'Tools', 'More', 'Now']) await openScreen(tabName);
   await runAndSettle();
   const listTextProps = () =>
@@ -56,7 +57,7 @@ test.each([
 
   await runAndSettle(() => causeChange(app));
   expect(previousProps.map(({ children }) => children)).toEqual(
-    expect.arrayContaining(['No history yet', 'units per day', 'Log this drink', 'Webhooks']),
+    expect.arrayContaining(['January', 'units per day', 'Log this drink', 'Webhooks']),
   );
   expect(
     listTextProps()

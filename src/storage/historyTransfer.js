@@ -2,6 +2,7 @@
 import { mergeEventRecords, mergeItems, shouldReplace } from '../domain/backupMerge';
 import { groupBy, splitIntoChunks } from '../domain/collections';
 import { getDrinkingDate, sortByTime } from '../domain/dates';
+import { MAX_VALUE_LENGTH } from './jsonStore';
 import { DAY_KEY_PREFIX, EVENT_KEY_PREFIX } from './keys';
 
 const READ_CHUNK_SIZE = 100;
@@ -34,6 +35,19 @@ export async function readAllHistory(storage) {
       ({ unreadableKeys }) => unreadableKeys,
     ),
   };
+}
+
+/** Returns the path of a part of the backup `data` that one stored value cannot hold, if any. */
+export function findOversizedPart({ events, entries, ...otherParts }) {
+  const entryGroups = groupBy(entries, (entry) => entry.eventId ?? getDrinkingDate(entry.at));
+  const parts = [
+    ...Object.entries(otherParts),
+    ...events.map((event) => [`events.${event.id}`, { event, entries: entryGroups.get(event.id) }]),
+    ...[...entryGroups]
+      .filter(([, [entry]]) => entry.eventId === null)
+      .map(([date, group]) => [`entries.${date}`, group]),
+  ];
+  return parts.find(([, value]) => JSON.stringify(value).length > MAX_VALUE_LENGTH)?.[0];
 }
 
 async function mergeEvent(storage, importedRecord) {

@@ -1,7 +1,7 @@
 import { createStorageError } from './storageErrors';
 
 // Android cannot read back a value above about 2 MB; a character takes at most 3 bytes.
-const MAX_VALUE_LENGTH = 600_000;
+export const MAX_VALUE_LENGTH = 600_000;
 
 async function callStore(errorCode, keys, operation) {
   try {

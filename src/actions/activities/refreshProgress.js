@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   calculateMetrics,
   listNewAchievements,
@@ -50,7 +51,14 @@ async function awardAchievements(context, metrics) {
 
   const { xp, level } = calculateProgress({ eventTotals: metrics, achievements });
   const isNewLevel = level > (store.getState().progress?.level ?? level);
-  store.setState({ progress: { xp, level, metrics, achievements }, progressError: null });
+  // An unchanged value keeps its identity, so that no screen re-renders for it.
+  const progress = replaceEqualDeep(store.getState().progress, {
+    xp,
+    level,
+    metrics,
+    achievements,
+  });
+  store.setState({ progress, progressError: null });
   if (isNewLevel || newAchievements.length > 0) {
     store.setState({
       celebration: { achievements: newAchievements, newLevel: isNewLevel ? level : null },

@@ -198,6 +198,11 @@ describe('a small backup', () => {
     ['another app’s JSON', 'backup_foreign', () => strToU8('{"drinks":[]}')],
     ['a ZIP without data.json', 'backup_foreign', () => zipSync({ 'notes.txt': strToU8('x') })],
     ['a newer format version', 'backup_newer', () => editData({ formatVersion: 2 })],
+    [
+      'a list beyond the size of one stored value',
+      'backup_part_too_large',
+      () => editData({ presets: Array(5000).fill(createSeededPresets('uk')[0]) }),
+    ],
     ['an entry without its event', 'backup_invalid', () => editData({ events: [] })],
     [
       'a photo name with a path',

@@ -5,8 +5,9 @@ import {
   mergeSettings,
   mergeWebhooks,
 } from '../../domain/backupMerge';
+import { createBackupError } from '../../lib/backup/backupErrors';
 import { openBackupFile } from '../../lib/backup/backupFile';
-import { listHistoryWrites } from '../../storage/historyTransfer';
+import { findOversizedPart, listHistoryWrites } from '../../storage/historyTransfer';
 import { getNow, refreshQueries, saveStateValue } from '../contextHelpers';
 import { requestStatusNotification } from '../notifications/statusRequest';
 import { runMutation } from '../runMutation';
@@ -18,6 +19,8 @@ export async function pickBackup(context, onProgress) {
   if (!file) return null;
   await onProgress?.(0);
   const backup = openBackupFile(file);
+  const oversizedPart = findOversizedPart(backup.data);
+  if (oversizedPart) throw createBackupError('backup_part_too_large', oversizedPart);
   // Reading a photo verifies its checksum.
   await runSteps(
     backup.photos.map((photo) => photo.readBytes),

@@ -1,4 +1,4 @@
-import { BEER, getTimeAt, getTimestampAt, WATER } from '../../../dev/testing/builders';
+import { BEER, buildAlert, getTimeAt, getTimestampAt, WATER } from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { getHydrationQuery } from '../../store/activityQueries';
 
@@ -61,4 +61,13 @@ test('editing water across midnight moves it to the other hydration day', async 
   await app.actions.updateEntry(entry, { changes: { at: '2027-01-14T23:50:00.000Z' } });
   const { weekDays } = await app.readQuery(getHydrationQuery, '2027-01-15');
   expect(weekDays.slice(-2).map(({ consumedMl }) => consumedMl)).toEqual([250, 0]);
+});
+
+test.each([
+  ['a second tap keeps', (testApp) => testApp.logEntries(WATER), 1],
+  ['Undo removes', (testApp, entry) => testApp.actions.undoEntry(entry), 0],
+])('%s the banner of a limit alert', async (_, runAction, expectedCount) => {
+  await app.startEventWith({ limitUnits: 3, alerts: [buildAlert('near_limit', 80)] });
+  await runAction(app, await app.actions.logEntry(BEER));
+  expect(app.getState().banners).toHaveLength(expectedCount);
 });

@@ -46,3 +46,12 @@ test('applying a lower limit fires its alert', async () => {
   );
   expect(app.getState().activeRecord.event.firedAlertIds).toEqual(['over_limit']);
 });
+
+test('a backdated start shows an alert that is already overdue', async () => {
+  await app.actions.endEvent(event.id);
+  await app.startEventWith(
+    { alerts: [buildAlert('water', 60)] },
+    { startedAt: getTimestampAt(-90) },
+  );
+  expect(app.getState().banners).toMatchObject([{ title: 'Water break. Green, on pace' }]);
+});

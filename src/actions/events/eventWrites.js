@@ -3,6 +3,7 @@ import { listRecordPhotos } from '../../domain/photos';
 import { AppError } from '../../lib/errors';
 import { getEventQuery } from '../../store/historyQueries';
 import { getNow, refreshQueries } from '../contextHelpers';
+import { removeOutdatedBanners } from '../notifications/banners';
 import { requestStatusNotification } from '../notifications/statusRequest';
 import { writeAndReleasePhotos } from '../photos/photoCleanup';
 
@@ -23,12 +24,8 @@ export async function readEventRecord(context, eventId) {
 function publishRecord(context, eventId, record) {
   const isActive = record?.event.state === 'active';
   if (isActive || context.store.getState().activeRecord?.event.id === eventId) {
-    // Banners and delivered notifications state a light that this change has outdated.
-    context.store.setState({
-      activeRecord: isActive ? record : null,
-      banners: [],
-      now: getNow(context),
-    });
+    context.store.setState({ activeRecord: isActive ? record : null, now: getNow(context) });
+    removeOutdatedBanners(context);
     requestStatusNotification(context);
   }
   context.queryClient.setQueryData(getEventQuery(context.storage, eventId).queryKey, record);

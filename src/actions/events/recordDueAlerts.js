@@ -8,9 +8,10 @@ import { getNow } from '../contextHelpers';
 export async function recordDueAlerts(context) {
   const { activeRecord } = context.store.getState();
   const firedAlerts = activeRecord ? fireDueTimedAlerts(activeRecord, getNow(context)) : [];
-  if (firedAlerts.length === 0) return;
+  if (firedAlerts.length === 0) return [];
 
   const record = addFiredAlerts(activeRecord, firedAlerts);
   await context.storage.events.writeRecord(record, activeRecord);
   context.store.setState({ activeRecord: record });
+  return firedAlerts;
 }

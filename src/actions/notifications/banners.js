@@ -1,5 +1,6 @@
-import { removeById } from '../../domain/collections';
-import { createLimitAlertNotifications } from '../../lib/notificationContent';
+import { isLimitAlert } from '../../domain/alerts';
+import { findById, removeById } from '../../domain/collections';
+import { createAlertNotifications } from '../../lib/notificationContent';
 import { getNow } from '../contextHelpers';
 import { getContentState } from './notificationState';
 
@@ -20,10 +21,23 @@ export function dismissBanner(context, bannerId) {
   context.store.setState(({ banners }) => ({ banners: removeById(banners, bannerId) }));
 }
 
-export function showAlertBanners(context, firedAlerts) {
-  createLimitAlertNotifications(firedAlerts, getContentState(context)).forEach((notification) =>
+/** Shows alerts that a change has just fired: as banners, or else as notifications at the next sync. */
+export function announceAlerts(context, firedAlerts) {
+  if (!context.services.appState.isActive()) {
+    context.notifications.unpostedAlerts.push(...firedAlerts);
+    return;
+  }
+  createAlertNotifications(firedAlerts, getContentState(context)).forEach((notification) =>
     showBanner(context, notification),
   );
+}
+
+/** A change outdates every banner except a limit alert that it has not reverted. */
+export function removeOutdatedBanners({ store }) {
+  const { banners, activeRecord } = store.getState();
+  const limitAlerts =
+    activeRecord?.event.firedAlerts.filter(({ alert }) => isLimitAlert(alert)) ?? [];
+  store.setState({ banners: banners.filter(({ id }) => findById(limitAlerts, id)) });
 }
 
 /** Shows the scheduled notifications that have fallen due and that the system did not show. */

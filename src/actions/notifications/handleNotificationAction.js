@@ -5,7 +5,7 @@ import { buildEntry, removeEntry, saveEventEntry, saveSingleEntry } from '../ent
 import { endEvent } from '../events/eventActions';
 import { runMutation } from '../runMutation';
 import { reportError } from '../toast';
-import { showAlertBanners, showBanner } from './banners';
+import { announceAlerts, showBanner } from './banners';
 import { requestStatusNotification } from './statusRequest';
 
 const MAX_HANDLED_KEY_COUNT = 20;
@@ -18,16 +18,13 @@ async function logButtonEntry(context, { entryValues }, key) {
   // The key is also the entry id, so a repeat before the key is stored overwrites the same entry.
   const record = store.getState().activeRecord;
   const entry = buildEntry(context, record, { ...entryValues, id: key });
-  let firedAlerts = [];
-  if (record) firedAlerts = await saveEventEntry(context, record, { entry });
+  if (record) announceAlerts(context, await saveEventEntry(context, record, { entry }));
   else await saveSingleEntry(context, entry);
 
   requestStatusNotification(context, {
     headline: `${entry.name} logged`,
     undoEntry: entry,
-    firedAlerts,
   });
-  if (services.appState.isActive()) showAlertBanners(context, firedAlerts);
   await storage.handledActionKeys
     .writeAll([...handledKeys, key].slice(-MAX_HANDLED_KEY_COUNT))
     .catch(services.logger.logError);

@@ -3,7 +3,13 @@ import { getFormatter, getNow } from '../contextHelpers';
 
 /** The notification state that lives only in memory, at `context.notifications`. */
 export function createNotificationState() {
-  return { enqueueSync: pLimit(1), schedule: [], statusRequest: null, shouldRescheduleAll: false };
+  return {
+    enqueueSync: pLimit(1),
+    schedule: [],
+    statusRequest: null,
+    unpostedAlerts: [],
+    shouldRescheduleAll: false,
+  };
 }
 
 /** Returns the `state` argument of the functions in lib/notificationContent. */

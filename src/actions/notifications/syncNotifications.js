@@ -1,7 +1,7 @@
 import { findById } from '../../domain/collections';
 import { buildNotificationSchedule } from '../../domain/notificationSchedule';
 import {
-  createLimitAlertNotifications,
+  createAlertNotifications,
   createScheduledNotification,
   createStatusNotification,
 } from '../../lib/notificationContent';
@@ -23,15 +23,14 @@ function scheduleNextBanner(context) {
 }
 
 function listImmediateNotifications(context, statusRequest, state) {
-  if (!state.record && !statusRequest.headline) return [];
+  const firedAlerts = context.notifications.unpostedAlerts
+    .splice(0)
+    .filter(({ id }) => findById(state.record?.event.firedAlerts ?? [], id));
+  const alertItems = createAlertNotifications(firedAlerts, state);
+  const hasStatus = statusRequest && (state.record || statusRequest.headline);
+  if (!hasStatus) return alertItems;
   const id = `status_${context.services.random.createId()}`;
-  const currentAlerts = statusRequest.firedAlerts.filter((fired) =>
-    findById(state.record?.event.firedAlerts ?? [], fired.id),
-  );
-  return [
-    createStatusNotification({ ...statusRequest, id }, state),
-    ...createLimitAlertNotifications(currentAlerts, state),
-  ];
+  return [createStatusNotification({ ...statusRequest, id }, state), ...alertItems];
 }
 
 /** Cancels the pending notifications that differ from `schedule` and returns the missing ones. */
@@ -67,10 +66,8 @@ async function runSync(context) {
   Object.assign(notifications, { schedule, statusRequest: null });
   scheduleNextBanner(context);
 
+  const immediateItems = listImmediateNotifications(context, statusRequest, state);
   if (statusRequest) await services.notifier.dismissAll();
-  const immediateItems = statusRequest
-    ? listImmediateNotifications(context, statusRequest, state)
-    : [];
   const missingItems = await cancelOutdated(context, schedule);
   if (permission !== 'granted') return;
 

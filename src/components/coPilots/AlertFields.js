@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
+import { useItemCreator } from '../../hooks/useItemCreator';
 import { useAppState, useSettings } from '../../hooks/useRuntime';
 import { ALERT_LABELS, getAlertMessage } from '../../lib/alertText';
 import { formatCount, formatDuration, joinDetails } from '../../lib/text';
@@ -40,7 +40,7 @@ function describeAlert({ kind, enabled, thresholdValue, webhookIds }) {
 }
 
 function WebhookLinks(props) {
-  const navigation = useNavigation();
+  const openCreator = useItemCreator('webhooks', 'WebhookEditor');
   const webhooks = useAppState((state) => state.webhooks);
   if (webhooks.length === 0) {
     return (
@@ -49,14 +49,13 @@ function WebhookLinks(props) {
         icon="paper-plane-outline"
         variant="outlined"
         isCompact
-        onPress={() => navigation.navigate('WebhookEditor')}
+        onPress={() => openCreator((webhook) => webhook && props.onChange([webhook.id]))}
       />
     );
   }
   return (
-    <FormField
+    <ChipMultiSelect
       {...props}
-      component={ChipMultiSelect}
       label="Also send it to"
       options={webhooks.map(({ id, name }) => ({ value: id, label: name }))}
     />
@@ -89,7 +88,7 @@ export function AlertFields({ control, coPilot }) {
           placeholder={getAlertMessage({ ...alert, message: '' }, coPilot.tone ?? tone)}
           multiline
         />
-        <WebhookLinks {...getProps('webhookIds')} />
+        <FormField {...getProps('webhookIds')} component={WebhookLinks} />
       </ExpandableRow>
     );
   }

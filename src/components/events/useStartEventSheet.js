@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -8,6 +7,7 @@ import { DEFAULT_CO_PILOT, listCoPilots } from '../../domain/coPilots';
 import { createTimestamp, MS_PER_MINUTE } from '../../domain/dates';
 import { useActions } from '../../hooks/useActions';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useItemCreator } from '../../hooks/useItemCreator';
 import { useAppState, useRuntime, useServices } from '../../hooks/useRuntime';
 import { getDefaultTitle } from '../../lib/eventText';
 import { createStartEventSchema } from '../../lib/forms/eventForms';
@@ -25,7 +25,7 @@ const EMPTY_VALUES = {
 
 export function useStartEventSheet() {
   const actions = useActions();
-  const navigation = useNavigation();
+  const openCoPilotCreator = useItemCreator('coPilots', 'CoPilotEditor');
   const { store } = useRuntime();
   const { clock } = useServices();
   const runExclusive = useExclusiveTask();
@@ -72,14 +72,10 @@ export function useStartEventSheet() {
   function handleDismiss() {
     if (!isCreatingCoPilotRef.current) return;
     isCreatingCoPilotRef.current = false;
-    const previousCount = store.getState().coPilots.length;
-    const unsubscribe = navigation.addListener('focus', () => {
-      unsubscribe();
-      const newCoPilot = store.getState().coPilots[previousCount];
+    openCoPilotCreator((newCoPilot) => {
       if (newCoPilot) form.setValue('coPilotId', newCoPilot.id);
       sheetRef.current.present();
     });
-    navigation.navigate('CoPilotEditor');
   }
 
   return {

@@ -33,9 +33,9 @@ export function useTabContentStyle() {
 
 /**
  * A scrolling screen with a fixed `header` and a `footer` that stays above the keyboard.
- * A change of `contentKey` resets the scroll position.
+ * A change of `contentKey` resets the scroll position. `list` replaces the scroll view.
  */
-export function Screen({ header, footer, isTab, gap = 'md', contentKey, scrollRef, children }) {
+export function Screen({ header, footer, isTab, gap = 'md', contentKey, list, children }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
@@ -47,17 +47,21 @@ export function Screen({ header, footer, isTab, gap = 'md', contentKey, scrollRe
   return (
     <ScreenFrame>
       {header}
-      <KeyboardAwareScrollView
-        key={contentKey}
-        ref={scrollRef}
-        bottomOffset={footerHeight + ERROR_MESSAGE_HEIGHT}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={[isTab ? tabContentStyle : stackContentStyle, { gap: spacing[gap] }]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      {list ?? (
+        <KeyboardAwareScrollView
+          key={contentKey}
+          bottomOffset={footerHeight + ERROR_MESSAGE_HEIGHT}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={[
+            isTab ? tabContentStyle : stackContentStyle,
+            { gap: spacing[gap] },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
       {footer && (
         <KeyboardStickyView
           offset={{ opened: bottomInset }}

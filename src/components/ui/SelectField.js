@@ -64,5 +64,6 @@ export function SelectField({ options, value, onChange, children, ...fieldProps 
 
 const styles = StyleSheet.create({
   wheel: { height: IOS_WHEEL_HEIGHT, fontFamily: fonts.semiBold, fontSize: 18 },
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is exactly 0.
+  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.005 },
 });

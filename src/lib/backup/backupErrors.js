@@ -18,6 +18,7 @@ const USER_MESSAGES = {
     'That backup comes from a newer version of Purrpace. Update the app, then try again.',
   backup_invalid: (path) => `That backup has a value that Purrpace can’t accept, at ${path}.`,
   backup_unsafe_name: (name) => `That ZIP holds a file with an unsafe name: ${name.slice(0, 80)}`,
+  backup_part_too_large: (path) => `One list in that backup is too long to store, at ${path}.`,
   backup_too_large: (name) =>
     `${name.slice(0, 80)} is too large. The limits are 64 MB for data.json, 20 MB for a photo and 4 GB for the ZIP.`,
 };

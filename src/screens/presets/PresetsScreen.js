@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { Pressable, StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import { EntrySymbol } from '../../components/entries/Timeline';
 import {
   Button,
   Card,
   Column,
   EmptyState,
+  Footnote,
   Icon,
   IconButton,
   ListRow,
   Screen,
-  Section,
+  SectionTitle,
   StackHeader,
 } from '../../components/ui';
 import { calculateAlcoholGrams } from '../../domain/alcohol';
@@ -24,6 +25,8 @@ import { useAppState } from '../../hooks/useRuntime';
 import { describeServing } from '../../lib/entryText';
 import { joinDetails } from '../../lib/text';
 import { sizes, spacing } from '../../theme/tokens';
+
+const DRAG_DELAY_MS = 200;
 
 function describePreset(preset, formatter) {
   if (preset.kind === 'drink') {
@@ -36,6 +39,7 @@ function describePreset(preset, formatter) {
 }
 
 function PresetRow({ preset, index, presetCount, hasArrows }) {
+  const startDrag = useReorderableDrag();
   const actions = useActions();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -69,11 +73,15 @@ function PresetRow({ preset, index, presetCount, hasArrows }) {
           />
         </>
       ) : (
-        <Sortable.Handle>
-          <View style={styles.handle}>
-            <Icon name="reorder-three" size={26} color="foregroundTertiary" />
-          </View>
-        </Sortable.Handle>
+        <Pressable
+          testID="drag-handle"
+          accessible={false}
+          delayLongPress={DRAG_DELAY_MS}
+          onLongPress={startDrag}
+          style={styles.handle}
+        >
+          <Icon name="reorder-three" size={26} color="foregroundTertiary" />
+        </Pressable>
       )}
     </Card>
   );
@@ -84,7 +92,8 @@ export function PresetsScreen() {
   const presets = useAppState((state) => state.presets);
   const { usageText, openEditor } = useFreeLimit('presets', 'PresetEditor');
   const [hasArrows, setHasArrows] = useState(false);
-  const scrollRef = useAnimatedRef();
+  // Without the delay, the list's pan gesture would take over the swipe to go back.
+  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20));
   const header = (
     <StackHeader title="Presets">
       {presets.length > 1 && (
@@ -98,48 +107,40 @@ export function PresetsScreen() {
     </StackHeader>
   );
 
+  const list = (
+    <ReorderableList
+      data={presets}
+      keyExtractor={({ id }) => id}
+      panGesture={panGesture}
+      onReorder={({ from, to }) => actions.movePreset(presets[from].id, to)}
+      renderItem={({ item, index }) => (
+        <PresetRow preset={item} index={index} presetCount={presets.length} hasArrows={hasArrows} />
+      )}
+      ListHeaderComponent={<SectionTitle title="In button order" detail={usageText} />}
+      ListHeaderComponentStyle={styles.listHeader}
+      ListEmptyComponent={
+        <EmptyState title="No presets" message="Add your usual drinks to log them with one tap." />
+      }
+      ListFooterComponent={
+        presets.length > 1 ? <Footnote>Hold a handle and drag, or tap Reorder.</Footnote> : null
+      }
+      contentContainerStyle={styles.list}
+    />
+  );
   return (
     <Screen
       header={header}
-      scrollRef={scrollRef}
+      list={list}
       footer={<Button label="Add preset" icon="add" onPress={openEditor} />}
-    >
-      {presets.length === 0 ? (
-        <EmptyState title="No presets" message="Add your usual drinks to log them with one tap." />
-      ) : (
-        <Section
-          title="In button order"
-          detail={usageText}
-          footnote="Hold a handle and drag, or tap Reorder."
-        >
-          <Sortable.Grid
-            data={presets}
-            customHandle
-            rowGap={spacing.sm}
-            activeItemScale={1.03}
-            scrollableRef={scrollRef}
-            itemEntering={null}
-            itemExiting={null}
-            onDragEnd={({ fromIndex, toIndex }) =>
-              actions.movePreset(presets[fromIndex].id, toIndex)
-            }
-            renderItem={({ item }) => (
-              <PresetRow
-                preset={item}
-                index={presets.indexOf(item)}
-                presetCount={presets.length}
-                hasArrows={hasArrows}
-              />
-            )}
-          />
-        </Section>
-      )}
-    </Screen>
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  listHeader: { paddingBottom: spacing.sm },
   card: {
+    marginBottom: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,

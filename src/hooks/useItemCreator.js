@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRuntime } from './useRuntime';
+
+/**
+ * Returns `openCreator(onReturn)`, which opens an editor. Back on this screen, `onReturn` gets the
+ * item added to the store's list `listName`, or undefined if the user saved none.
+ */
+export function useItemCreator(listName, editorScreenName) {
+  const navigation = useNavigation();
+  const { store } = useRuntime();
+  return function openCreator(onReturn) {
+    const previousCount = store.getState()[listName].length;
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      onReturn(store.getState()[listName][previousCount]);
+    });
+    navigation.navigate(editorScreenName);
+  };
+}
