@@ -17,7 +17,7 @@ import { createFakeKeyValueStore } from '../keyValueStore.fake';
 import { generateHistory } from './generateHistory';
 import samplePhotos from './samplePhotos.json';
 
-export const HISTORY_SIZES = {
+const HISTORY_SIZES = {
   'six-months': { dayCount: 183, eventCount: 52, entryCount: 1650 },
   'one-year': { dayCount: 365, eventCount: 150, entryCount: 4000 },
   'ten-years': { dayCount: 3652, eventCount: 1500, entryCount: 40_000 },

@@ -72,7 +72,7 @@ async function saveScreenshot(page, name, { device, colorScheme }) {
   await waitForLayout(page);
   await page.screenshot({
     path: `screenshots/${device.name}-${colorScheme}/${name}.png`,
-    style: '[data-testid=dev-menu] { display: none }',
+    style: '[data-testid=dev-menu], .__expo_fast_refresh { display: none !important }',
   });
 }
 

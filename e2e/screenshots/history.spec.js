@@ -95,7 +95,7 @@ test('storage failures', async ({ app, page }) => {
     () => (globalThis.devServices.keyValueStore.multiGet = () => new Promise(() => {})),
   );
   await app.openScreen('Stats');
-  await captureScreen(app, 'error-none-loading');
+  await captureScreen(app, 'stats-loading');
   await page.evaluate(
     () =>
       (globalThis.devServices.keyValueStore.multiGet = () =>
@@ -106,4 +106,31 @@ test('storage failures', async ({ app, page }) => {
   expect(app.problems.splice(0).filter((problem) => !problem.includes('Storage error'))).toEqual(
     [],
   );
+});
+
+test('damaged data', async ({ app, page }) => {
+  async function reloadWithValue(key, text) {
+    await page.evaluate(
+      (pair) => globalThis.devServices.keyValueStore.setItem(...pair),
+      [key, text],
+    );
+    await page.reload();
+  }
+
+  await openSixMonths(app);
+  await page.evaluate(() => globalThis.devServices.photoStore.deleteAllPhotos());
+  await reloadWithValue('coPilots', '{"cut');
+  await app.expectText('1 saved item can’t be opened');
+  await captureScreen(app, 'error-damaged-record');
+  await app.openScreen('History', /missing from this phone/);
+  await captureScreen(app, 'error-missing-photo');
+  await page.evaluate(() => delete globalThis.devServices.photoStore.getPhotoUri);
+  await app.tapButton('Share card');
+  await captureScreen(app, 'error-boundary');
+  await reloadWithValue('formatVersion', '2');
+  await app.expectText('Purrpace couldn’t open');
+  await captureScreen(app, 'error-launch');
+  expect(
+    app.problems.splice(0).filter((problem) => !/Storage error|getPhotoUri/.test(problem)),
+  ).toEqual([]);
 });

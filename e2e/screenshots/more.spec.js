@@ -1,4 +1,4 @@
-import { test } from '../fixtures';
+import { expect, test } from '../fixtures';
 import { captureScreen } from './captureScreen';
 
 test('Tools and Lab', async ({ app, page }) => {
@@ -79,7 +79,17 @@ test('webhooks', async ({ app, page }) => {
   await app.tapButton(/^Log Beer/);
   await app.tapButton('Dismiss');
   await app.advanceMinutes(1);
+  await app.findText('Timeline').evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(app, 'webhook-queued');
+  await page.evaluate(() => {
+    globalThis.devServices.httpClient.sendRequest = async () => ({ status: 500 });
+    globalThis.devServices.network.setOnline(true);
+  });
+  await expect(async () => {
+    await app.advanceMinutes(5);
+    await expect(app.findText('Sam: failed (500)')).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await captureScreen(app, 'webhook-failed');
 });
 
 test('Settings and the unlock', async ({ app, page }) => {
@@ -91,6 +101,14 @@ test('Settings and the unlock', async ({ app, page }) => {
   await captureScreen(app, 'theme-preview');
   await app.tapButton('Unlock Plum');
   await captureScreen(app, 'unlock');
+  await page.evaluate(() => {
+    globalThis.devServices.billing.restore = () =>
+      new Promise((resolve) => (globalThis.finishRestore = resolve));
+  });
+  await app.tapButton('Restore purchase');
+  await captureScreen(app, 'unlock-pending');
+  await page.evaluate(() => globalThis.finishRestore('free'));
+  await captureScreen(app, 'unlock-nothing-to-restore');
   for (const status of ['unreachable', 'cancelling', 'free']) {
     await page.evaluate(
       (nextStatus) => globalThis.devServices.billing.setStatus(nextStatus),

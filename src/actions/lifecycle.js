@@ -3,7 +3,7 @@ import { MS_PER_MINUTE } from '../domain/dates';
 import { runInBackground } from './backgroundTasks';
 import { refreshPaidStatus } from './billing';
 import { getNow } from './contextHelpers';
-import { showDueBanners } from './notifications/banners';
+import { removeExpiredBanners, showDueBanners } from './notifications/banners';
 import { recoverPhotos } from './photos/photoActions';
 import { refreshState } from './runMutation';
 import { cancelAllTimers, cancelTimer, setTimer } from './timers';
@@ -14,7 +14,8 @@ function handleMinuteTick(context) {
   setTimer(context, { name: 'minuteTick', dueAt }, () => {
     runInBackground(context, handleMinuteTick(context));
   });
-  // Comes first, because the refresh drops items that are due from the schedule.
+  removeExpiredBanners(context);
+  // Precedes the refresh, which drops items that are due from the schedule.
   showDueBanners(context);
   return refreshState(context);
 }

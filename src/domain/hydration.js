@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 
-export const DEFAULT_HYDRATION_TARGET_ML = 2000;
-export const REMINDER_DAY_COUNT = 7;
+const DEFAULT_HYDRATION_TARGET_ML = 2000;
+const REMINDER_DAY_COUNT = 7;
 
 /** `targets` lists `{ date, targetMl }` changes; each holds from its date until the next one. */
-export function getHydrationTarget(targets, date) {
+function getHydrationTarget(targets, date) {
   const earlierTargets = targets.filter((target) => target.date <= date);
   const latestTarget = earlierTargets
     .sort((first, second) => (first.date < second.date ? -1 : 1))
@@ -27,7 +27,7 @@ export function countHydrationStreak(days) {
   return countedDays.length - 1 - countedDays.findLastIndex((day) => !isTargetMet(day));
 }
 
-export function listHydrationReminderHours({ startHour, endHour, intervalHours }) {
+function listHydrationReminderHours({ startHour, endHour, intervalHours }) {
   const hours = [];
   for (let hour = startHour; hour <= endHour; hour += intervalHours) hours.push(hour);
   return hours;

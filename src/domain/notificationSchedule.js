@@ -6,7 +6,7 @@ import { calculateGreenTime, calculatePace } from './pace';
 import { listReminderTimes } from './reminders';
 
 // iOS keeps 64 pending notifications and drops the rest.
-export const MAX_PENDING_COUNT = 50;
+const MAX_PENDING_COUNT = 50;
 
 const compareDeliveryTimes = (first, second) => first.deliverAt - second.deliverAt;
 

@@ -10,7 +10,7 @@ export function findPresets(presets, presetIds) {
 }
 
 /** Every reminder is a drink reminder except one whose buttons are all water or food. */
-export function isDrinkReminder(reminder, presets) {
+function isDrinkReminder(reminder, presets) {
   const buttonPresets = findPresets(presets, reminder.quickPresetIds);
   return buttonPresets.length === 0 || buttonPresets.some(({ kind }) => kind === 'drink');
 }

@@ -9,7 +9,7 @@ export const SEEDED_PRESET_IDS = {
   food: 'preset-food',
 };
 
-export const WATER_SERVING_ML = 250;
+const WATER_SERVING_ML = 250;
 
 const UK_SERVINGS = {
   beer: { volumeMl: 500, abv: 5 },

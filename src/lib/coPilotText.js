@@ -1,7 +1,7 @@
 import { calculateAlcoholGrams } from '../domain/alcohol';
 import { findById } from '../domain/collections';
 import { STANDARD_SERVINGS } from '../domain/seedData';
-import { formatDuration } from './text';
+import { formatDuration, preventWrapping } from './text';
 
 const INTERVAL_STEP_MINUTES = 5;
 const MAX_MINUTES_WITHOUT_HOURS = 120;
@@ -27,5 +27,5 @@ export function describePaceInBeers({ paceUnitsPerHour, limitUnits, gramsPerUnit
   const minutes = Math.round(exactMinutes / INTERVAL_STEP_MINUTES) * INTERVAL_STEP_MINUTES;
   const intervalText =
     minutes < MAX_MINUTES_WITHOUT_HOURS ? `${minutes} min` : formatDuration(minutes);
-  return `About one beer every ${intervalText}`;
+  return `About one beer every ${preventWrapping(intervalText)}`;
 }

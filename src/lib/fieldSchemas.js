@@ -12,7 +12,7 @@ const VOLUME_RANGE_MESSAGES = {
 };
 
 /** Reports `message` beside the field from inside a zod transform. */
-export function rejectField(refinement, message) {
+function rejectField(refinement, message) {
   refinement.addIssue({ code: 'custom', message });
   return z.NEVER;
 }

@@ -49,3 +49,8 @@ export function normalizeSearchText(text) {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Keeps a short phrase, such as "2 h 30", on one line. */
+export function preventWrapping(text) {
+  return text.replaceAll(' ', '\u00a0');
+}

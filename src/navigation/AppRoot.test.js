@@ -46,7 +46,10 @@ test.each([
   ['a minute tick', 'active-green', (app) => app.advanceMinutes(1)],
   ['a logged drink', 'active-green', (app) => app.logEntries(BEER)],
 ])('%s in %s re-renders no text on another tab', async (_, scenario, causeChange) => {
-  const app = await renderApp({ scenario, prepare: (testApp) => testApp.logEntries(WATER) });
+  const app = await renderApp({
+    scenario,
+    prepare: (testApp) => testApp.logEntries({ ...WATER, eventId: null }),
+  });
   for (const tabName of ['History', 'Stats', 'Tools', 'More', 'Now']) await openScreen(tabName);
   await runAndSettle();
   const listTextProps = () =>

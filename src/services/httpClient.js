@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export function createHttpClient(clock) {
   /**

@@ -1,17 +1,21 @@
 import { isLimitAlert } from '../../domain/alerts';
 import { findById, removeById } from '../../domain/collections';
+import { MS_PER_MINUTE } from '../../domain/dates';
 import { createAlertNotifications } from '../../lib/notificationContent';
 import { getNow } from '../contextHelpers';
 import { getContentState } from './notificationState';
 
 // An item overdue by more than this fell due in the background, where the system showed it.
 const FOREGROUND_TOLERANCE_MS = 5000;
+// A banner covers the header, and the light that it states goes out of date.
+const BANNER_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 
 /** Puts `notification` on top, in place of an earlier banner from the same reminder or alert. */
 export function showBanner(context, notification) {
+  const expiresAt = getNow(context).getTime() + BANNER_TIMEOUT_MS;
   context.store.setState(({ banners }) => ({
     banners: [
-      notification,
+      { ...notification, expiresAt },
       ...banners.filter(({ sourceId }) => sourceId !== notification.sourceId),
     ],
   }));
@@ -38,6 +42,12 @@ export function removeOutdatedBanners({ store }) {
   const limitAlerts =
     activeRecord?.event.firedAlerts.filter(({ alert }) => isLimitAlert(alert)) ?? [];
   store.setState({ banners: banners.filter(({ id }) => findById(limitAlerts, id)) });
+}
+
+export function removeExpiredBanners(context) {
+  context.store.setState(({ banners }) => ({
+    banners: banners.filter(({ expiresAt }) => expiresAt > getNow(context)),
+  }));
 }
 
 /** Shows the scheduled notifications that have fallen due and that the system did not show. */

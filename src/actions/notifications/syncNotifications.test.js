@@ -103,3 +103,13 @@ test('a reminder still shows when a late minute tick runs before its timer', asy
   await app.advanceMinutes(0);
   expect(app.getState().banners).toMatchObject([{ body: 'Pace check' }]);
 });
+
+test('a banner closes by itself after 3 min', async () => {
+  const app = await createTestApp();
+  app.actions.startLifecycle();
+  await app.startEventWith({ reminders: [buildReminder()] });
+  await app.advanceMinutes(47);
+  expect(app.getState().banners).toHaveLength(1);
+  await app.advanceMinutes(1);
+  expect(app.getState().banners).toHaveLength(0);
+});

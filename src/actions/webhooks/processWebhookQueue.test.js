@@ -65,8 +65,8 @@ test('acceptance check 4: near-limit alert', async () => {
 test('acceptance check 8: offline webhook', async () => {
   app.services.network.setOnline(false);
   await sendAlert('');
-  await app.advanceMinutes(60);
   expect(app.getState().banners).toHaveLength(1);
+  await app.advanceMinutes(60);
   expect([getStatusLabel(), server.requests.length]).toEqual(['queued', 0]);
   app.services.network.setOnline(true);
   await app.actions.waitUntilIdle();

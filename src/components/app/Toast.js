@@ -80,5 +80,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.cardInset,
     boxShadow: colors.cardShadow,
   },
-  message: { pointerEvents: 'none', paddingLeft: spacing.lg - 2, paddingVertical: spacing.sm },
+  message: {
+    pointerEvents: 'none',
+    paddingLeft: spacing.lg - 2,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 }));

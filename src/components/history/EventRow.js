@@ -3,7 +3,13 @@ import { calculateAverageRating } from '../../domain/events';
 import { calculateGreenShare } from '../../domain/pace';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { formatCount, formatDuration, formatShare, joinDetails } from '../../lib/text';
+import {
+  formatCount,
+  formatDuration,
+  formatShare,
+  joinDetails,
+  preventWrapping,
+} from '../../lib/text';
 import { lampColors, spacing } from '../../theme/tokens';
 import { Photo } from '../photos/Photo';
 import { Card, Column, DateBadge, Row, Stars, Text } from '../ui';
@@ -46,11 +52,13 @@ export function EventRow({ event, onPress }) {
             )}
           </Row>
           <Text variant="caption" color="foregroundSecondary">
-            {joinDetails([
-              formatter.formatAmount(event.grams),
-              formatCount(event.drinkCount, 'drink'),
-              formatDuration(event.durationMinutes),
-            ])}
+            {joinDetails(
+              [
+                formatter.formatAmount(event.grams),
+                formatCount(event.drinkCount, 'drink'),
+                formatDuration(event.durationMinutes),
+              ].map(preventWrapping),
+            )}
           </Text>
           <PaceStrip segments={event.segments} />
         </Column>

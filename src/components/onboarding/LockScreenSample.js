@@ -1,6 +1,7 @@
 import { DEFAULT_CO_PILOT } from '../../domain/coPilots';
 import { useNow } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { PALETTES } from '../../theme/palettes';
 import { PaletteContext, useThemeName } from '../../theme/ThemeProvider';
 import { ReminderPreview } from '../notifications/ReminderPreview';
@@ -8,14 +9,17 @@ import { Column, Icon, LeadCard, Text } from '../ui';
 
 export function LockScreenSample() {
   const { formatTime } = useFormatter();
+  const isNarrow = useIsNarrow();
   const now = useNow();
   return (
     <PaletteContext value={PALETTES[useThemeName()].dark}>
       <LeadCard gap="lg">
-        <Column isCentered>
-          <Icon name="lock-closed" size={18} color="foregroundSecondary" />
-          <Text variant="hero">{formatTime(now)}</Text>
-        </Column>
+        {!isNarrow && (
+          <Column isCentered>
+            <Icon name="lock-closed" size={18} color="foregroundSecondary" />
+            <Text variant="hero">{formatTime(now)}</Text>
+          </Column>
+        )}
         <ReminderPreview reminder={DEFAULT_CO_PILOT.reminders[0]} coPilot={DEFAULT_CO_PILOT} />
       </LeadCard>
     </PaletteContext>

@@ -43,7 +43,7 @@ function PhotoHeader({ fileName, onSettled }) {
       />
       <LinearGradient
         colors={[applyOpacity(card, 0), applyOpacity(card, 0.8), card]}
-        locations={[0.4, 0.72, 1]}
+        locations={[0.4, 0.72, 0.97]}
         style={StyleSheet.absoluteFill}
       />
     </View>
@@ -128,7 +128,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   glow: { position: 'absolute', top: 0, right: 0 },
   photoHeader: { position: 'absolute', top: 0, left: 0, right: 0 },
-  photo: { borderRadius: 0 },
+  // The gradient overlaps the photo's edge, which would otherwise show as a line in the image.
+  photo: { marginBottom: 2, borderRadius: 0 },
   titleOverPhoto: { marginTop: 112 },
   brand: { marginTop: 'auto', paddingTop: spacing.md },
 }));

@@ -1,5 +1,6 @@
 import { calculateAlcoholGrams, convertGramsToUnits, KCAL_PER_GRAM } from '../../domain/alcohol';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { describeServing } from '../../lib/entryText';
 import { UNIT_LABELS } from '../../lib/labels';
 import { Column, Divider, Figures, LeadCard, MainFigure, Text } from '../ui';
@@ -7,6 +8,7 @@ import { Column, Divider, Figures, LeadCard, MainFigure, Text } from '../ui';
 /** `drink` is undefined while the input is invalid. */
 export function CalculatorResult({ drink, unitStandard }) {
   const formatter = useFormatter();
+  const isNarrow = useIsNarrow();
   const grams = drink && calculateAlcoholGrams(drink);
   const formatIn = (standard) =>
     drink ? formatter.formatFixed(convertGramsToUnits(grams, standard)) : '–';
@@ -32,7 +34,7 @@ export function CalculatorResult({ drink, unitStandard }) {
           ...otherFigures,
           {
             value: drink ? formatter.formatNumber(grams * KCAL_PER_GRAM, 0) : '–',
-            label: 'alcohol kcal',
+            label: isNarrow ? 'kcal' : 'alcohol kcal',
           },
         ]}
       />

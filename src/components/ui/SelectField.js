@@ -65,5 +65,10 @@ export function SelectField({ options, value, onChange, children, ...fieldProps 
 const styles = StyleSheet.create({
   wheel: { height: IOS_WHEEL_HEIGHT, fontFamily: fonts.semiBold, fontSize: 18 },
   // TalkBack skips a view whose opacity is exactly 0.
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.005 },
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.005 : 0,
+  },
 });

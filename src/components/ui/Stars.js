@@ -13,7 +13,7 @@ function Star({ isFilled, size }) {
     <Icon
       name={isFilled ? 'star' : 'star-outline'}
       size={size}
-      color={isFilled ? 'primary' : 'outlineStrong'}
+      color={isFilled ? 'primary' : 'foregroundTertiary'}
     />
   );
 }

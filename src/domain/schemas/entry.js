@@ -11,7 +11,7 @@ import {
 } from './common';
 import { emojiSchema } from './preset';
 
-export const ENTRY_TYPES = ['drink', 'water', 'food', 'note', 'photo', 'transport'];
+const ENTRY_TYPES = ['drink', 'water', 'food', 'note', 'photo', 'transport'];
 
 export const entrySchema = z.object({
   id: idSchema,

@@ -14,7 +14,7 @@ export const GUESS_RANGE = { min: 0, max: 50 };
 
 const ratingSchema = z.int().min(1).max(5).nullable();
 
-export const ratingsSchema = z.object({
+const ratingsSchema = z.object({
   fun: ratingSchema,
   company: ratingSchema,
   venue: ratingSchema,

@@ -23,7 +23,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useFreeLimit } from '../../hooks/useFreeLimit';
 import { useAppState } from '../../hooks/useRuntime';
 import { describeServing } from '../../lib/entryText';
-import { joinDetails } from '../../lib/text';
+import { joinDetails, preventWrapping } from '../../lib/text';
 import { sizes, spacing } from '../../theme/tokens';
 
 const DRAG_DELAY_MS = 200;
@@ -32,7 +32,7 @@ function describePreset(preset, formatter) {
   if (preset.kind === 'drink') {
     return joinDetails([
       describeServing(preset, formatter),
-      formatter.formatAmount(calculateAlcoholGrams(preset)),
+      preventWrapping(formatter.formatAmount(calculateAlcoholGrams(preset))),
     ]);
   }
   return preset.kind === 'water' ? formatter.formatVolume(preset.volumeMl) : 'Snack or meal';
