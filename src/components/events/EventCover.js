@@ -62,7 +62,11 @@ export function EventCover({ record }) {
         onPress={() => navigation.navigate('PhotoViewer', { fileName, title })}
         style={styles.cover}
       >
-        <Photo fileName={fileName} label="Cover photo" style={StyleSheet.absoluteFill} />
+        <Photo
+          fileName={fileName}
+          label="Cover photo"
+          style={[StyleSheet.absoluteFill, styles.photo]}
+        />
         <LinearGradient colors={SHADE_COLORS} locations={[0, 0.35, 1]} style={styles.shade}>
           <CoverText summary={summary} />
         </LinearGradient>
@@ -78,5 +82,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.leadCard,
   },
+  // Lifts the placeholder of a missing photo above the text.
+  photo: { paddingBottom: 140 },
   shade: { padding: spacing.lg, paddingTop: 56 },
 });

@@ -1,5 +1,6 @@
 import { useActions } from '../../hooks/useActions';
 import { useAppState, useServices } from '../../hooks/useRuntime';
+import { PhoneSettingsButton } from '../app/PhoneSettingsButton';
 import { Button, Notice } from '../ui';
 
 /** Renders nothing while notifications work. */
@@ -28,12 +29,7 @@ export function PermissionNotice() {
           onPress={actions.requestNotificationPermission}
         />
       ) : (
-        <Button
-          label="Open phone settings"
-          variant="outlined"
-          isCompact
-          onPress={actions.openAppSettings}
-        />
+        <PhoneSettingsButton />
       )}
     </Notice>
   );

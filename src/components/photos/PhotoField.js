@@ -1,11 +1,10 @@
-import { useActions } from '../../hooks/useActions';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { PhoneSettingsButton } from '../app/PhoneSettingsButton';
 import { Button, Field, IconButton, Notice, Row } from '../ui';
 import { Photo } from './Photo';
 
 /** `picker` comes from `usePhotoPicker`, and `value` is a file name or null. */
 export function PhotoField({ picker, label, error, value, onChange }) {
-  const actions = useActions();
   const runExclusive = useExclusiveTask();
 
   const selectPhoto = (source) =>
@@ -52,12 +51,7 @@ export function PhotoField({ picker, label, error, value, onChange }) {
           icon="camera-outline"
           message="The camera is hidden because Purrpace isn’t allowed to use it."
         >
-          <Button
-            label="Open phone settings"
-            variant="outlined"
-            isCompact
-            onPress={actions.openAppSettings}
-          />
+          <PhoneSettingsButton />
         </Notice>
       )}
     </Field>
