@@ -24,11 +24,17 @@ async function enterForeground(context) {
   const { services, store, notifications } = context;
   const locale = services.localization.getLocale();
   if (!shallow(locale, store.getState().locale)) store.setState({ locale });
-  // Alarms set before the exact-alarm permission was granted stay inexact until they are set again.
-  notifications.shouldRescheduleAll = services.systemSettings.needsExactAlarmPermission;
+  notifications.shouldRescheduleAll = services.systemSettings.canAlarmsBeStale;
 
   await handleMinuteTick(context);
   await refreshPaidStatus(context);
+}
+
+async function handleLaunch(context) {
+  await enterForeground(context);
+  await recoverPhotos(context);
+  // Removes copies of backups and cards. A sync in progress needs its picture copies until it ends.
+  await context.notifications.enqueueSync(context.services.files.clearCache);
 }
 
 async function leaveForeground(context) {
@@ -46,10 +52,7 @@ export function startLifecycle(context) {
   const unsubscribeFromNetwork = network.subscribe(() =>
     runInBackground(context, processWebhookQueue(context)),
   );
-  runInBackground(
-    context,
-    enterForeground(context).then(() => recoverPhotos(context)),
-  );
+  runInBackground(context, handleLaunch(context));
 
   return () => {
     unsubscribeFromAppState();

@@ -2,6 +2,10 @@ import axios from 'axios';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
+// axios drops `withCredentials` on React Native's Request, and Expo's fetch then sends cookies.
+const fetchWithoutCookies = (request, options) =>
+  fetch(request, { ...options, credentials: 'omit' });
+
 export function createHttpClient(clock) {
   /**
    * Resolves with `{ status, retryAfter }` for any response, or with `{ errorCode }` ('timeout' or
@@ -18,6 +22,7 @@ export function createHttpClient(clock) {
         data: body,
         // The default adapter follows redirects, which turns a POST into an empty GET.
         adapter: 'fetch',
+        env: { fetch: fetchWithoutCookies },
         fetchOptions: { redirect: 'manual' },
         signal: abortController.signal,
         transformRequest: (data) => data,

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
+import { appState } from './appState';
 import { logger } from './logger';
 import {
   buildCategory,
@@ -29,12 +30,16 @@ export function createNotifier(photoStore) {
 
   // In the foreground the in-app banner shows reminders; only the status goes to the system list.
   Notifications.setNotificationHandler({
-    handleNotification: async ({ request }) => ({
-      shouldShowBanner: false,
-      shouldShowList: parseNotification(request).kind === 'status',
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      // iOS also calls this while the app is inactive, when it shows no banner of its own.
+      const isSystemAlert = !appState.isActive();
+      return {
+        shouldShowBanner: isSystemAlert,
+        shouldShowList: isSystemAlert || parseNotification(request).kind === 'status',
+        shouldPlaySound: isSystemAlert,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   async function registerChannels() {

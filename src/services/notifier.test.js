@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { BEER } from '../../dev/testing/builders';
 import { createTestApp } from '../../dev/testing/createTestApp';
 import { createNotifier } from './notifier';
@@ -100,11 +100,15 @@ test('listPending returns what was scheduled', async () => {
   expect(await notifier.listPending()).toEqual([REMINDER]);
 });
 
-test('the foreground handler leaves a reminder to the in-app banner', async () => {
+test.each([
+  ['active', false],
+  ['inactive', true],
+])('while the app is %s, the system shows a reminder: %s', async (state, isShown) => {
+  AppState.currentState = state;
   const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
   expect(await handleNotification({ request: await scheduleAndGetRequest() })).toMatchObject({
-    shouldShowBanner: false,
-    shouldShowList: false,
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
   });
 });
 

@@ -9,6 +9,10 @@ const getDirectory = () => new Directory(Paths.document, 'photos');
 const getFile = (fileName) => new File(getDirectory(), fileName);
 const createFileName = () => `${randomUUID()}.jpg`;
 
+function deleteFile(fileOrDirectory) {
+  if (fileOrDirectory.exists) fileOrDirectory.delete();
+}
+
 /** A move is atomic, so an interruption never leaves a partial photo under `fileName`. */
 async function moveIntoStore(file, fileName) {
   getDirectory().create({ idempotent: true });
@@ -28,6 +32,8 @@ async function importPhoto({ uri, width, height }) {
 
   const fileName = createFileName();
   await moveIntoStore(new File(savedImage.uri), fileName);
+  // The picker's cached copy still has the GPS tags. Any other `uri` is the user's original.
+  if (uri.startsWith(Paths.cache.uri)) deleteFile(new File(uri));
   return fileName;
 }
 
@@ -49,13 +55,6 @@ export const photoStore = {
     return copy.uri;
   },
 
-  async deletePhoto(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) file.delete();
-  },
-
-  async deleteAllPhotos() {
-    const directory = getDirectory();
-    if (directory.exists) directory.delete();
-  },
+  deletePhoto: async (fileName) => deleteFile(getFile(fileName)),
+  deleteAllPhotos: async () => deleteFile(getDirectory()),
 };
