@@ -1,5 +1,6 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { TAB_ROLE } from '../../src/navigation/FloatingTabBar';
 import { createTestApp } from './createTestApp';
 
 const ANIMATION_MS = 300;
@@ -34,7 +35,7 @@ export async function pressButtons(...names) {
 }
 
 export async function openScreen(tabName, ...buttonNames) {
-  await pressByRole('tab', tabName);
+  await pressByRole(TAB_ROLE, tabName);
   await pressButtons(...buttonNames);
 }
 

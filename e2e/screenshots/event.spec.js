@@ -71,6 +71,12 @@ test('entries', async ({ app, page }) => {
   await captureScreen(app, 'entry-discard');
 });
 
+test('editing the active event', async ({ app }) => {
+  await app.openScenario('active-green');
+  await app.tapButton('Edit title and times');
+  await captureScreen(app, 'event-editor-active');
+});
+
 test('notifications denied', async ({ app, page }) => {
   await app.openScenario('active-yellow');
   await page.evaluate(() => globalThis.devServices.notifier.setPermission('denied'));

@@ -1,19 +1,11 @@
-import {
-  addFiredAlerts,
-  fireLimitAlerts,
-  listRevertibleAlerts,
-  removeFiredAlerts,
-} from '../domain/alerts';
 import { findById, removeById, upsertById } from '../domain/collections';
 import { createCoPilotSnapshot } from '../domain/coPilots';
 import { listReminderPhotos } from '../domain/photos';
 import { assertCanAddItem } from './billing';
-import { getNow, getTimestamp, saveStateValue } from './contextHelpers';
-import { saveEventRecord } from './events/eventWrites';
-import { announceAlerts } from './notifications/banners';
+import { getTimestamp, saveStateValue } from './contextHelpers';
+import { saveRecordWithAlerts } from './events/limitAlerts';
 import { writeAndReleasePhotos } from './photos/photoCleanup';
 import { runMutation } from './runMutation';
-import { cancelUnsentDeliveries } from './webhooks/alertDeliveries';
 
 function saveCoPilots(context, coPilots) {
   const previousFileNames = context.store.getState().coPilots.flatMap(listReminderPhotos);
@@ -54,13 +46,9 @@ export function applyCoPilotToActiveEvent(context, coPilot) {
       coPilotSnapshot: createCoPilotSnapshot(coPilot),
       updatedAt: getTimestamp(context),
     };
-    const editedRecord = { ...activeRecord, event };
-    const record = removeFiredAlerts(
-      editedRecord,
-      await cancelUnsentDeliveries(context, listRevertibleAlerts(editedRecord)),
-    );
-    const firedAlerts = fireLimitAlerts(record, { firedTime: getNow(context) });
-    await saveEventRecord(context, addFiredAlerts(record, firedAlerts), activeRecord);
-    announceAlerts(context, firedAlerts);
+    await saveRecordWithAlerts(context, {
+      record: { ...activeRecord, event },
+      previousRecord: activeRecord,
+    });
   });
 }

@@ -9,13 +9,13 @@ import { enqueueAlertDeliveries } from './webhooks/alertDeliveries';
 import { processWebhookQueue } from './webhooks/processWebhookQueue';
 
 /**
- * The path of every state change, from a screen or from a notification button. Resolves with the
+ * The path of an edit to the user's data, from a screen or a notification button. Resolves with the
  * result of `mutate` as soon as it is stored; the effects continue in the background.
  */
 export async function runMutation(context, mutate) {
   const result = await context.storage.enqueueWrite(async () => {
     await ensureStateLoaded(context);
-    await recordDueAlerts(context);
+    context.notifications.dueAlerts.push(...(await recordDueAlerts(context)));
     // Must precede `mutate`, which may land the event that the deliveries derive from.
     await enqueueAlertDeliveries(context);
     const value = await mutate();

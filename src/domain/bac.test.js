@@ -2,7 +2,7 @@ import { BEER, buildEntryAt, getTimeAt, getTimestampAt } from '../../dev/testing
 import { estimateBac } from './bac';
 import { roundHalfUp } from './numbers';
 
-function estimateAt(beerMinutes, minutes) {
+function estimateBacAt(beerMinutes, minutes) {
   const entries = beerMinutes.map((entryMinutes) =>
     buildEntryAt(getTimestampAt(entryMinutes), BEER),
   );
@@ -13,17 +13,17 @@ function estimateAt(beerMinutes, minutes) {
 }
 
 test('returns 0.058 one hour after two beers', () => {
-  expect(estimateAt([0, 0], 60)).toBe(0.058);
+  expect(estimateBacAt([0, 0], 60)).toBe(0.058);
 });
 
 test('counts from the first drink since the estimate was last zero', () => {
-  expect(estimateAt([0, 480, 480], 480)).toBe(0.073);
+  expect(estimateBacAt([0, 480, 480], 480)).toBe(0.073);
 });
 
 test('accepts drinks out of order', () => {
-  expect(estimateAt([480, 0, 480], 480)).toBe(0.073);
+  expect(estimateBacAt([480, 0, 480], 480)).toBe(0.073);
 });
 
 test('never falls below zero', () => {
-  expect(estimateAt([0], 600)).toBe(0);
+  expect(estimateBacAt([0], 600)).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { removeById } from './collections';
 import { sortByTime } from './dates';
-import { extendEventSpan, getLastActivityTimestamp } from './events';
+import { encloseEntries, getLastActivityTimestamp } from './events';
 import { SEED_TIMESTAMP } from './seedData';
 import { closeChallenges, isChallengeOpen } from './soberChallenge';
 
@@ -28,8 +28,10 @@ export function mergeSettings(localSettings, importedSettings) {
   };
 }
 
+/** An untouched seeded preset also yields to its deletion in the backup. */
 export function mergePresets(localPresets, importedPresets) {
-  return mergeItems(localPresets, importedPresets).sort(
+  const editedPresets = localPresets.filter(({ updatedAt }) => updatedAt !== SEED_TIMESTAMP);
+  return mergeItems(editedPresets, importedPresets).sort(
     (first, second) => first.order - second.order,
   );
 }
@@ -62,6 +64,5 @@ export function mergeEventRecords(localRecord, importedRecord) {
   if (event.state === 'active' && localRecord?.event.state !== 'active') {
     event = { ...event, state: 'landed', endedAt: getLastActivityTimestamp({ event, entries }) };
   }
-  for (const { at } of entries) event = extendEventSpan(event, { at, updatedAt: event.updatedAt });
-  return { event, entries };
+  return encloseEntries({ event, entries });
 }

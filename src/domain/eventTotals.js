@@ -1,7 +1,7 @@
 import { sumBy } from './collections';
-import { calculateGreenShare } from './pace';
+import { calculateGreenRatio } from './pace';
 
-const lastedAnHour = (event) => event.durationMinutes >= 60;
+const meetsMinimumDuration = (event) => event.durationMinutes >= 60;
 
 /** Each total counts the event summaries that match its predicate. */
 const PREDICATES = {
@@ -9,8 +9,9 @@ const PREDICATES = {
   withinLimitCount: (event) => event.isWithinLimit,
   correctGuessCount: (event) => event.isGuessCorrect,
   onTimeCount: (event) => event.isOnTime,
-  allGreenCount: (event) => lastedAnHour(event) && calculateGreenShare(event.segments) === 1,
-  alcoholFreeCount: (event) => lastedAnHour(event) && event.isAlcoholFree,
+  allGreenCount: (event) =>
+    meetsMinimumDuration(event) && calculateGreenRatio(event.segments) === 1,
+  alcoholFreeCount: (event) => meetsMinimumDuration(event) && event.isAlcoholFree,
   matchedWaterCount: (event) => event.waterCount >= Math.max(1, event.drinkCount),
   threeWatersCount: (event) => event.waterCount >= 3,
   withFoodCount: (event) => event.foodCount > 0,

@@ -2,8 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import { calculateMean } from './collections';
 import { createCoPilotSnapshot } from './coPilots';
-import { createTimestamp, getDrinkingDate, MS_PER_HOUR, shiftDate } from './dates';
-import { filterByType, findLatestEntry, sortEntries } from './entries';
+import { createTimestamp, getDrinkingDate, MS_PER_HOUR, MS_PER_MINUTE, shiftDate } from './dates';
+import { filterByType, findLatestEntry } from './entries';
 
 export const MAX_BACKDATE_HOURS = 12;
 
@@ -17,6 +17,7 @@ export function createEvent({ id, title, coPilot, startedAt, plannedEndAt, guess
     coPilotSnapshot: createCoPilotSnapshot(coPilot),
     state: 'active',
     startedAt,
+    reminderStartAt: startedAt,
     plannedEndAt: plannedEndAt ?? null,
     endedAt: null,
     guessDrinks: guessDrinks ?? null,
@@ -94,6 +95,10 @@ export function isGuessCorrect({ event, entries }) {
   return event.guessDrinks === filterByType(entries, 'drink').length;
 }
 
+/** Pickers have no seconds, so picked times are compared by the minute that they show. */
+const parseMinuteStart = (timestamp) =>
+  Math.floor(Date.parse(timestamp) / MS_PER_MINUTE) * MS_PER_MINUTE;
+
 /** The find...Error functions return an error code, or null for valid input. */
 export function findStartTimeError({ startedAt, now }) {
   const backdateMs = now - Date.parse(startedAt);
@@ -105,15 +110,15 @@ export function findStartTimeError({ startedAt, now }) {
 export function findEntryTimeError({ at, event, now }) {
   const timeMs = Date.parse(at);
   if (timeMs > now) return 'time_in_future';
-  if (event && timeMs < Date.parse(event.startedAt)) return 'entry_before_start';
+  if (event && timeMs < parseMinuteStart(event.startedAt)) return 'entry_before_start';
   if (event?.endedAt && timeMs > Date.parse(event.endedAt)) return 'entry_after_end';
   return null;
 }
 
 /** `endedAt` is null for an active event. */
 export function findEventSpanError({ startedAt, endedAt, entries, now }) {
-  const startMs = Date.parse(startedAt);
-  const entryTimes = sortEntries(entries).map((entry) => Date.parse(entry.at));
+  const startMs = parseMinuteStart(startedAt);
+  const entryTimes = entries.map((entry) => parseMinuteStart(entry.at));
   if (startMs > now) return 'time_in_future';
   if (entryTimes.some((timeMs) => timeMs < startMs)) return 'start_after_entry';
   if (endedAt === null) return null;
@@ -131,4 +136,16 @@ export function extendEventSpan(event, { at, updatedAt }) {
     return { ...event, endedAt: at, updatedAt };
   }
   return event;
+}
+
+/** Extends the event to enclose its own start and all its entries, without changing `updatedAt`. */
+export function encloseEntries({ event, entries }) {
+  const timestamps = [event.startedAt, ...entries.map(({ at }) => at)];
+  return {
+    event: timestamps.reduce(
+      (current, at) => extendEventSpan(current, { at, updatedAt: event.updatedAt }),
+      event,
+    ),
+    entries,
+  };
 }

@@ -1,4 +1,4 @@
-export const FREE_LIMITS = { coPilots: 3, presets: 8 };
+export const FREE_LIMITS = { coPilots: 3, presets: 8, webhooks: Infinity };
 export const FREE_THEMES = ['amber', 'sky'];
 
 export function isThemeAvailable(theme, premium) {
@@ -10,7 +10,7 @@ export function getEffectiveTheme(theme, premium) {
   return isThemeAvailable(theme, premium) ? theme : FREE_THEMES[0];
 }
 
-/** `listName` is 'presets' or 'coPilots'. */
+/** `listName` is a key of FREE_LIMITS. */
 export function canAddItem(state, listName) {
   return state.premium || state[listName].length < FREE_LIMITS[listName];
 }

@@ -33,6 +33,11 @@ describe('reminders with a 45 min interval', () => {
     ['an entry within the interval', { entries: [{ ...WATER, minutes: 30 }] }, [45, 90]],
     ['one beer at the start', { entries: [BEER] }, [88, 133]],
     ['two beers at the start', { entries: [BEER, BEER] }, [180, 236]],
+    [
+      'a drink just before a delayed reminder',
+      { entries: [BEER, BEER, { ...BEER, volumeMl: 200, minutes: 175 }] },
+      [180, 296],
+    ],
     ['a yellow light', { entries: [{ ...BEER, minutes: 40 }] }, [45, 90]],
     ['autoAdjust off', { entries: [BEER], coPilot: { autoAdjust: false } }, [45, 90]],
     ['only a water button', { entries: [BEER], coPilot: { reminders: [waterReminder] } }, [45, 90]],

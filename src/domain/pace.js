@@ -111,13 +111,13 @@ export function listPaceSegments({ event, entries }) {
   return segments;
 }
 
-/** Returns the green share (0-1) of `segments` from any number of events; null without any. */
-export function calculateGreenShare(segments) {
+/** Returns the green ratio (0-1) of `segments` from any number of events; null without any. */
+export function calculateGreenRatio(segments) {
   if (segments.length === 0) return null;
   const greenMinutes = sumBy(segments, ({ color, minutes }) => (color === 'green' ? minutes : 0));
   return greenMinutes / sumBy(segments, ({ minutes }) => minutes);
 }
 
 export function calculatePaceCompliance({ event, entries }) {
-  return calculateGreenShare(listPaceSegments({ event, entries }));
+  return calculateGreenRatio(listPaceSegments({ event, entries }));
 }

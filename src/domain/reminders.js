@@ -31,7 +31,7 @@ function listAdjustmentPeriods({ event, entries }) {
     periods.push({
       startMs,
       greenMs: calculateGreenTime(recordAtDrink).getTime(),
-      extraMinutes: pace.color === 'red' ? pace.minutesToGreen : carriedMinutes,
+      extraMinutes: Math.max(carriedMinutes, pace.color === 'red' ? pace.minutesToGreen : 0),
     });
   });
   return periods;
@@ -49,7 +49,7 @@ function calculateDueMs({ intervalMin }, previousMs, { startMs, greenMs, extraMi
  * runs at a delivery, so earlier deliveries are derived from the entries rather than recorded.
  */
 export function listReminderTimes({ reminder, record, presets }) {
-  const startMs = Date.parse(record.event.startedAt);
+  const startMs = Date.parse(record.event.reminderStartAt);
   const inactiveMs = getInactiveTime(record).getTime();
   const isAdjusted = record.event.coPilotSnapshot.autoAdjust && isDrinkReminder(reminder, presets);
   const periods = [

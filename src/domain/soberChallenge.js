@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { isAlcoholic } from './alcohol';
-import { createTimestamp } from './dates';
+import { createTimestamp, getCalendarDate, listDates, shiftDate } from './dates';
 import { sortEntries } from './entries';
 import { clampNumber } from './numbers';
 
@@ -60,7 +60,7 @@ export function describeChallenge({ challenge, entries, now }) {
         : getChallengeState({ challenge, entries, now }),
     brokenAt: breakingEntry?.at ?? null,
     completedDays: differenceInDays(reachedMs, startMs),
-    completedShare: (reachedMs - startMs) / (getChallengeEndTime(challenge) - startMs),
+    completedRatio: (reachedMs - startMs) / (getChallengeEndTime(challenge) - startMs),
   };
 }
 
@@ -71,4 +71,13 @@ export function getNextMilestone({ completedDays, targetDays }) {
 
 export function getBestDayCount(describedChallenges) {
   return Math.max(0, ...describedChallenges.map(({ completedDays }) => completedDays));
+}
+
+/** A backdated challenge can overlap an earlier one, so each date counts once. */
+export function countChallengeDays(describedChallenges) {
+  const dates = describedChallenges.flatMap(({ startDate, completedDays }) => {
+    const firstDate = getCalendarDate(startDate);
+    return listDates(firstDate, shiftDate(firstDate, completedDays - 1));
+  });
+  return new Set(dates).size;
 }

@@ -1,5 +1,5 @@
 import { BEER, buildEntryAt } from '../../dev/testing/builders';
-import { getChallengeState } from './soberChallenge';
+import { countChallengeDays, getChallengeState } from './soberChallenge';
 
 function getState({ startDate = '2027-01-15T23:59:00Z', entries = [], now }) {
   return getChallengeState({
@@ -32,4 +32,14 @@ test.each([
   ['2027-10-30T12:00:00+01:00', '2027-10-31T11:30:00Z', 'running'],
 ])('across a daylight-saving change, from %s until %s is %s', (startDate, now, expectedState) => {
   expect(getState({ startDate, now })).toBe(expectedState);
+});
+
+test('countChallengeDays counts overlapping days once', () => {
+  const startDate = '2027-01-05T12:00:00Z';
+  expect(
+    countChallengeDays([
+      { startDate, completedDays: 7 },
+      { startDate, completedDays: 10 },
+    ]),
+  ).toBe(10);
 });

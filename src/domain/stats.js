@@ -1,6 +1,6 @@
 import { sumBy } from './collections';
 import { getMonth, listDates, listMonthDates, shiftDate, shiftMonth } from './dates';
-import { calculateGreenShare } from './pace';
+import { calculateGreenRatio } from './pace';
 import { createEmptyDaySummary } from './summaries';
 
 /** Returns the index (0-6) of `date` in a week that starts on `firstWeekday` (0 is Sunday). */
@@ -45,7 +45,7 @@ export function calculatePeriodStats({ monthSummaries, dates, today, firstDate }
     unreadableCount: new Set(monthSummaries.flatMap(({ unreadableKeys }) => unreadableKeys)).size,
     grams: sumBy(days, (day) => day.grams),
     dryDayCount: days.filter((day) => isDryDay(day, { today, firstDate })).length,
-    compliance: calculateGreenShare(events.flatMap(({ segments }) => segments)),
+    compliance: calculateGreenRatio(events.flatMap(({ segments }) => segments)),
   };
 }
 

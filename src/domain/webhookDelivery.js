@@ -27,6 +27,8 @@ export const isUndelivered = (delivery) => isQueued(delivery) || delivery.state 
 
 export const isSuccessStatus = (status) => status >= 200 && status < 300;
 
+export const hasAttemptsLeft = (delivery) => delivery.attemptCount <= RETRY_GAP_MINUTES.length;
+
 export const isExpired = (delivery, now) => now - Date.parse(delivery.firedAt) > MAX_AGE_MS;
 
 /** Returns epoch milliseconds. The undo hold applies only while the app is in the foreground. */

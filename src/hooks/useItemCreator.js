@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useFreeLimit } from './useFreeLimit';
 import { useRuntime } from './useRuntime';
 
 /**
@@ -7,6 +8,7 @@ import { useRuntime } from './useRuntime';
  */
 export function useItemCreator(listName, editorScreenName) {
   const navigation = useNavigation();
+  const { openEditor } = useFreeLimit(listName, editorScreenName);
   const { store } = useRuntime();
   return function openCreator(onReturn) {
     const previousCount = store.getState()[listName].length;
@@ -14,6 +16,6 @@ export function useItemCreator(listName, editorScreenName) {
       unsubscribe();
       onReturn(store.getState()[listName][previousCount]);
     });
-    navigation.navigate(editorScreenName);
+    openEditor();
   };
 }

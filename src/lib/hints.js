@@ -6,7 +6,7 @@ import { HINT_LINES } from './hintLines';
 import { formatDuration } from './text';
 
 const ROTATION_MINUTES = 20;
-const NEAR_LIMIT_SHARE = 0.8;
+const NEAR_LIMIT_RATIO = 0.8;
 const MAX_DRINKS_WITHOUT_WATER = 2;
 
 const MOODS = {
@@ -32,7 +32,7 @@ function getSituation({ event, entries, now }, pace) {
   if (pace.isOverLimit) return 'overLimit';
   if (pace.color !== 'green') return pace.color;
   if (event.plannedEndAt && now >= Date.parse(event.plannedEndAt)) return 'pastPlannedEnd';
-  if (pace.consumedUnits >= event.coPilotSnapshot.limitUnits * NEAR_LIMIT_SHARE) return 'nearLimit';
+  if (pace.consumedUnits >= event.coPilotSnapshot.limitUnits * NEAR_LIMIT_RATIO) return 'nearLimit';
   if (countDrinksSinceWater(entries) >= MAX_DRINKS_WITHOUT_WATER) return 'needsWater';
   return findLatestAlcoholicDrink(entries) ? 'green' : 'start';
 }

@@ -23,6 +23,12 @@ export function createKindButton(kind, state) {
   return createPresetButton(findPresetOfKind(kind, state));
 }
 
+/** Logs outside events, so that morning water does not revive an event that was never landed. */
+export function createHydrationButton(state) {
+  const button = createKindButton('water', state);
+  return { ...button, entryValues: { ...button.entryValues, eventId: null } };
+}
+
 export function listReminderButtons(reminder, presets) {
   return findPresets(presets, reminder.quickPresetIds).map(createPresetButton);
 }

@@ -8,6 +8,7 @@ import { describeTotalOfLimit } from './eventText';
 import { PACE_STATUS_LABELS } from './labels';
 import {
   createEndEventButton,
+  createHydrationButton,
   createKindButton,
   createUndoButton,
   listLikelyButtons,
@@ -61,7 +62,7 @@ const CONTENT_BUILDERS = {
   hydration: (_, state) => ({
     title: 'Time for some water',
     body: 'One tap adds a glass to today’s total.',
-    buttons: [createKindButton('water', state)],
+    buttons: [createHydrationButton(state)],
   }),
 };
 
@@ -69,12 +70,14 @@ function createNotification(fields) {
   return { deliverAt: null, isSilent: false, photoUri: null, ...fields };
 }
 
+export const getScheduledId = (sourceId, deliverAt) => `${sourceId}_${deliverAt}`;
+
 /** `item` comes from `buildNotificationSchedule`. */
 export function createScheduledNotification(item, state) {
   const { kind, source, deliverAt, isSilent } = item;
   const sourceId = source?.id ?? kind;
   return createNotification({
-    id: `${sourceId}_${deliverAt}`,
+    id: getScheduledId(sourceId, deliverAt),
     sourceId,
     kind,
     deliverAt,
@@ -98,9 +101,10 @@ export function createAlertNotifications(firedAlerts, state) {
 }
 
 /** The silent notification that keeps the next entry one tap away. */
-export function createStatusNotification({ id, headline, undoEntry }, state) {
-  const { record, now } = state;
-  const logButtons = record ? listLikelyButtons(state) : [createKindButton('water', state)];
+export function createStatusNotification({ id, headline, entry, canUndo }, state) {
+  const { now } = state;
+  const record = entry?.eventId === null ? null : state.record;
+  const logButtons = record ? listLikelyButtons(state) : [createHydrationButton(state)];
   return createNotification({
     id,
     kind: 'status',
@@ -110,8 +114,8 @@ export function createStatusNotification({ id, headline, undoEntry }, state) {
       : headline,
     body: record ? describeTotal(state) : 'Your history is up to date.',
     // An iOS banner shows two buttons, so Undo takes the second position.
-    buttons: undoEntry
-      ? [logButtons[0], createUndoButton(undoEntry), ...logButtons.slice(1, 2)]
+    buttons: canUndo
+      ? [logButtons[0], createUndoButton(entry), ...logButtons.slice(1, 2)]
       : logButtons,
   });
 }

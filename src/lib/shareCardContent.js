@@ -27,7 +27,7 @@ export function listAvailableFields(event) {
 export function getShareCardContent(record, fields, formatter) {
   const { title, date, grams, drinkCount, durationMinutes, ratings, coverUri } =
     summarizeEvent(record);
-  const selectIf = (field, value) => (fields.includes(field) ? value : null);
+  const getValueIfEnabled = (field, value) => (fields.includes(field) ? value : null);
   const { name: standardName, plural } = formatter.unitLabels;
   const gramsCaption =
     standardName === 'grams'
@@ -39,23 +39,26 @@ export function getShareCardContent(record, fields, formatter) {
   };
 
   const [mainFigure, ...figures] = [
-    selectIf('units', {
+    getValueIfEnabled('units', {
       value: formatter.formatUnits(grams),
       label: standardName,
       caption: gramsCaption,
     }),
-    selectIf('drinkCount', { value: drinkCount, label: drinkCount === 1 ? 'drink' : 'drinks' }),
-    selectIf('duration', { value: formatDuration(durationMinutes), label: 'duration' }),
-    selectIf('units', selectIf('duration', hourlyFigure)),
+    getValueIfEnabled('drinkCount', {
+      value: drinkCount,
+      label: drinkCount === 1 ? 'drink' : 'drinks',
+    }),
+    getValueIfEnabled('duration', { value: formatDuration(durationMinutes), label: 'duration' }),
+    getValueIfEnabled('units', getValueIfEnabled('duration', hourlyFigure)),
   ].filter(Boolean);
 
   return {
-    title: selectIf('title', title),
-    date: selectIf('date', formatDate(date, 'd MMMM yyyy')),
+    title: getValueIfEnabled('title', title),
+    date: getValueIfEnabled('date', formatDate(date, 'd MMMM yyyy')),
     mainFigure,
     figures,
-    ratings: selectIf('ratings', ratings),
-    photoUri: selectIf('photo', coverUri),
-    notes: selectIf('notes', record.event.notes),
+    ratings: getValueIfEnabled('ratings', ratings),
+    photoUri: getValueIfEnabled('photo', coverUri),
+    notes: getValueIfEnabled('notes', record.event.notes),
   };
 }

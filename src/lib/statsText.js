@@ -1,9 +1,9 @@
 import { calculateMean, groupBy } from '../domain/collections';
 import { getMonth } from '../domain/dates';
 import { roundHalfUp } from '../domain/numbers';
-import { calculateGreenShare } from '../domain/pace';
+import { calculateGreenRatio } from '../domain/pace';
 import { isDryDay } from '../domain/stats';
-import { formatDate, formatShare } from './text';
+import { formatDate, formatRatio } from './text';
 
 export function formatPeriod(range, dates) {
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
@@ -89,11 +89,11 @@ export function listEventBars(stats, { range }, formatter) {
 
 export function listComplianceBars(stats, { range }) {
   return groupEvents(stats, range).map(({ label, name, events }) => {
-    const share = calculateGreenShare(events.flatMap(({ segments }) => segments));
+    const ratio = calculateGreenRatio(events.flatMap(({ segments }) => segments));
     return {
       label,
-      value: (share ?? 0) * 100,
-      description: `${name}: ${share === null ? 'no time out' : `${formatShare(share)} on pace`}`,
+      value: (ratio ?? 0) * 100,
+      description: `${name}: ${ratio === null ? 'no time out' : `${formatRatio(ratio)} on pace`}`,
     };
   });
 }

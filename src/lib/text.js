@@ -15,9 +15,9 @@ export function formatDuration(durationMinutes) {
   return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
 }
 
-/** Formats `share` (0-1, or null for no value) as a whole percentage. */
-export function formatShare(share) {
-  return share === null ? '–' : `${Math.round(share * 100)}%`;
+/** Formats `ratio` (0-1, or null for no value) as a whole percentage. */
+export function formatRatio(ratio) {
+  return ratio === null ? '–' : `${Math.round(ratio * 100)}%`;
 }
 
 /** Formats a 'YYYY-MM-DD' date with a date-fns `pattern`. */

@@ -72,5 +72,5 @@ export function getWebhookStatus(webhook, deliveries) {
   const ownDeliveries = deliveries.filter(({ webhookId }) => webhookId === webhook.id);
   const delivery = ownDeliveries.find(isQueued) ?? ownDeliveries.at(-1);
   if (delivery) return getDeliveryStatus(delivery);
-  return { label: String(webhook.lastStatus ?? 'not used yet'), tone: 'neutral' };
+  return { label: String(webhook.lastStatus ?? 'no alerts yet'), tone: 'neutral' };
 }

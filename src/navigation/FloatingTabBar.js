@@ -14,6 +14,9 @@ const TAB_ICONS = {
   More: 'ellipsis-horizontal-circle',
 };
 
+// VoiceOver has no trait for the role 'tab'.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 // Android draws no blur, so its bar must be almost opaque to stay legible.
 const TINT_OPACITY = Platform.OS === 'android' ? 0.98 : 0.8;
 
@@ -44,7 +47,7 @@ export function FloatingTabBar({ state, navigation }) {
             return (
               <Touchable
                 key={route.key}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={route.name}
                 aria-selected={isSelected}
                 pressDepth={0.1}

@@ -6,6 +6,7 @@ import { SoberChallengeScreen } from '../screens/challenges/SoberChallengeScreen
 import { CoPilotEditorScreen } from '../screens/coPilots/CoPilotEditorScreen';
 import { CoPilotsScreen } from '../screens/coPilots/CoPilotsScreen';
 import { EntryEditorScreen } from '../screens/entries/EntryEditorScreen';
+import { ActiveEventEditorScreen } from '../screens/events/ActiveEventEditorScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { EventEditorScreen } from '../screens/events/EventEditorScreen';
 import { EventSummaryScreen } from '../screens/events/EventSummaryScreen';
@@ -36,6 +37,7 @@ const APP_SCREENS = {
   Tabs: MainTabs,
   About: AboutScreen,
   Achievements: AchievementsScreen,
+  ActiveEventEditor: ActiveEventEditorScreen,
   CoPilotEditor: CoPilotEditorScreen,
   CoPilots: CoPilotsScreen,
   Day: DayScreen,

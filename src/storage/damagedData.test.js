@@ -89,3 +89,13 @@ test.each(['months', 'eventIndex:2027-01', 'activeEventId', 'summary:2027-01', '
     expect(await expectConsistentStorage(app)).toHaveLength(1);
   },
 );
+
+test.each(['challenges', 'hydrationTargets'])(
+  'XP is still earned with a corrupt %s',
+  async (key) => {
+    values.set(key, '{"cut');
+    await app.actions.endEvent((await app.startEventWith()).id);
+    await app.restartApp();
+    expect(app.getState().progress.xp).toBe(100);
+  },
+);

@@ -26,13 +26,13 @@ export function createHistoryIndex(jsonStore) {
 
   const scanEventRecords = () => scanValues(EVENT_KEY_PREFIX, getEventDescriptor);
 
-  async function readOrRecompute(descriptor, recomputeValue) {
+  async function readOrRecomputeIndex(descriptor, recomputeValue) {
     const { values, unreadableKeys } = await jsonStore.readMany([descriptor]);
     return unreadableKeys.length > 0 ? recomputeValue() : values[0];
   }
 
   function readActiveEventId() {
-    return readOrRecompute(ACTIVE_EVENT_ID, async () => {
+    return readOrRecomputeIndex(ACTIVE_EVENT_ID, async () => {
       const records = await scanEventRecords();
       return records.find(({ event }) => event.state === 'active')?.event.id ?? null;
     });
@@ -40,7 +40,7 @@ export function createHistoryIndex(jsonStore) {
 
   /** Returns the months that may hold history, newest first. */
   async function listMonths() {
-    const months = await readOrRecompute(MONTH_INDEX, async () => {
+    const months = await readOrRecomputeIndex(MONTH_INDEX, async () => {
       const singleEntries = (await scanValues(DAY_KEY_PREFIX, getDayDescriptor)).flat();
       return [...(await scanEventRecords()), { entries: singleEntries }].flatMap(
         listAffectedMonths,
@@ -51,7 +51,7 @@ export function createHistoryIndex(jsonStore) {
 
   /** Returns the ids of the events that start, or have an entry, in `month`. */
   async function listEventIds(month) {
-    const eventIds = await readOrRecompute(getEventIndexDescriptor(month), async () =>
+    const eventIds = await readOrRecomputeIndex(getEventIndexDescriptor(month), async () =>
       (await scanEventRecords())
         .filter((record) => listAffectedMonths(record).includes(month))
         .map(({ event }) => event.id),

@@ -1,5 +1,4 @@
-// Bulk reads and writes of the whole history, for export and import.
-import { mergeEventRecords, mergeItems, shouldReplace } from '../domain/backupMerge';
+// Bulk reads of the whole history, for export and import.
 import { groupBy, splitIntoChunks } from '../domain/collections';
 import { getDrinkingDate, sortByTime } from '../domain/dates';
 import { MAX_VALUE_LENGTH } from './jsonStore';
@@ -19,11 +18,9 @@ async function readInChunks(storage, keyPrefix, readChunk) {
   return results;
 }
 
-const readAllDays = (storage) => readInChunks(storage, DAY_KEY_PREFIX, storage.days.readDays);
-
 export async function readAllHistory(storage) {
   const eventResults = await readInChunks(storage, EVENT_KEY_PREFIX, storage.events.readRecords);
-  const dayResults = await readAllDays(storage);
+  const dayResults = await readInChunks(storage, DAY_KEY_PREFIX, storage.days.readDays);
   const records = sortByTime(
     eventResults.flatMap((result) => result.records),
     ({ event }) => event.startedAt,
@@ -48,50 +45,4 @@ export function findOversizedPart({ events, entries, ...otherParts }) {
       .map(([date, group]) => [`entries.${date}`, group]),
   ];
   return parts.find(([, value]) => JSON.stringify(value).length > MAX_VALUE_LENGTH)?.[0];
-}
-
-async function mergeEvent(storage, importedRecord) {
-  const localRecord = await storage.events.readRecord(importedRecord.event.id);
-  const record = mergeEventRecords(localRecord, importedRecord);
-  const isUnchanged =
-    record.event === localRecord?.event &&
-    record.entries.every((entry, index) => entry === localRecord.entries[index]);
-  if (!isUnchanged) await storage.events.writeRecord(record, localRecord);
-}
-
-async function listSingleEntryWrites(storage, importedEntries) {
-  const localEntries = (await readAllDays(storage)).flatMap(({ entries }) => entries);
-  const localEntriesById = new Map(localEntries.map((entry) => [entry.id, entry]));
-  const newerEntries = mergeItems([], importedEntries).filter((entry) =>
-    shouldReplace(localEntriesById.get(entry.id), entry),
-  );
-
-  const getStoredDate = (entry) => getDrinkingDate((localEntriesById.get(entry.id) ?? entry).at);
-  const isMoved = (entry) => getStoredDate(entry) !== getDrinkingDate(entry.at);
-  const entriesByDate = groupBy(
-    newerEntries.filter((entry) => !isMoved(entry)),
-    getStoredDate,
-  );
-  return [
-    ...newerEntries
-      .filter(isMoved)
-      .map((entry) => () => storage.days.moveEntry(entry, getStoredDate(entry))),
-    ...[...entriesByDate].map(
-      ([date, entries]) =>
-        () =>
-          storage.days.updateEntries(date, (storedEntries) => mergeItems(storedEntries, entries)),
-    ),
-  ];
-}
-
-/** Returns one function per stored value to merge. Each is repeatable and runs in the write queue. */
-export async function listHistoryWrites(storage, { events, entries }) {
-  const entriesByEventId = groupBy(entries, (entry) => entry.eventId);
-  return [
-    ...events.map(
-      (event) => () =>
-        mergeEvent(storage, { event, entries: entriesByEventId.get(event.id) ?? [] }),
-    ),
-    ...(await listSingleEntryWrites(storage, entriesByEventId.get(null) ?? [])),
-  ];
 }

@@ -21,7 +21,7 @@ export function createSummaryCache({ jsonStore, enqueueWrite, logger }) {
    * Builds outside the write queue, so that a rebuild never delays a tap, and stores the result
    * only if history did not change meanwhile. Calling it from a queued write would deadlock.
    */
-  async function readOrBuild(period, buildSummary) {
+  async function readOrBuildSummary(period, buildSummary) {
     const descriptor = getSummaryDescriptor(period);
     const stored = await jsonStore.readValue(descriptor);
     if (stored) return stored.summary;
@@ -37,5 +37,5 @@ export function createSummaryCache({ jsonStore, enqueueWrite, logger }) {
     return summary;
   }
 
-  return { invalidateAndWrite, readOrBuild };
+  return { invalidateAndWrite, readOrBuildSummary };
 }

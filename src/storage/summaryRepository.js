@@ -17,12 +17,12 @@ export function createSummaryRepository({ historyIndex, summaryCache, events, da
   }
 
   function readMonthSummary(month) {
-    return summaryCache.readOrBuild(month, () => buildMonthSummary(month));
+    return summaryCache.readOrBuildSummary(month, () => buildMonthSummary(month));
   }
 
   /** `searchTitles` lets a search skip a year without reading its months. */
   function readYearSummary(year) {
-    return summaryCache.readOrBuild(year, async () => {
+    return summaryCache.readOrBuildSummary(year, async () => {
       const months = (await historyIndex.listMonths()).filter((month) => month.startsWith(year));
       const monthSummaries = await Promise.all(months.map(readMonthSummary));
       const eventSummaries = monthSummaries.flatMap((summary) => summary.events);
@@ -37,7 +37,7 @@ export function createSummaryRepository({ historyIndex, summaryCache, events, da
 
   /** Sums per-year totals, so that a rebuild after landing reads one year of months. */
   function readLifetimeTotals() {
-    return summaryCache.readOrBuild('lifetime', async () => {
+    return summaryCache.readOrBuildSummary('lifetime', async () => {
       const yearTotals = [];
       for (const year of listYears(await historyIndex.listMonths())) {
         yearTotals.push((await readYearSummary(year)).totals);

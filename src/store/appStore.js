@@ -18,6 +18,10 @@ export const EMPTY_USER_STATE = {
   celebration: null,
 };
 
+export function canSystemDeliver({ notifPermission, isSchedulingFailed }) {
+  return notifPermission === 'granted' && !isSchedulingFailed;
+}
+
 export function createAppStore({ clock, localization }) {
   return createStore(() => ({
     ...EMPTY_USER_STATE,

@@ -1,5 +1,5 @@
 // Each get...Query function returns react-query options.
-import { getDrinkingDate, getMonth, listYears } from '../domain/dates';
+import { getDrinkingDate, getMonth, listYears, MS_PER_MINUTE } from '../domain/dates';
 import { normalizeSearchText } from '../lib/text';
 import { readEntriesCovering } from '../storage/historyReads';
 
@@ -64,6 +64,8 @@ export function getHistoryQuery(storage, typedText = '') {
   return {
     queryKey: ['history', searchText],
     queryFn: ({ pageParam }) => readHistoryPage(storage, pageParam, searchText),
+    // Every typed prefix is a query of its own, so search results are not kept.
+    gcTime: searchText === '' ? Infinity : 30 * MS_PER_MINUTE,
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextMonth,
   };

@@ -12,7 +12,7 @@ import { getNow, getTimestamp } from '../contextHelpers';
 
 /** Checks the longest finished challenges first and stops at the first one that was won. */
 async function readLongestWonChallenge({ storage }, now) {
-  const finishedChallenges = (await storage.challenges.readAll())
+  const finishedChallenges = (await storage.challenges.readAllOrNone())
     .filter((challenge) => !challenge.cancelledAt && getChallengeEndTime(challenge) <= now)
     .sort((first, second) => second.targetDays - first.targetDays);
   for (const challenge of finishedChallenges) {
@@ -32,7 +32,7 @@ async function readMetrics(context, firstUsedAt) {
       storage,
       listDates(shiftDate(calendarDate, -METRIC_WINDOW_DAYS), calendarDate),
     ),
-    hydrationTargets: await storage.hydrationTargets.readAll(),
+    hydrationTargets: await storage.hydrationTargets.readAllOrNone(),
     longestWonChallenge: await readLongestWonChallenge(context, getNow(context)),
     today: getDrinkingDate(timestamp),
     firstDate: getDrinkingDate(firstUsedAt),

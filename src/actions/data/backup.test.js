@@ -11,7 +11,7 @@ import {
 import { createTestApp, failStorageCalls } from '../../../dev/testing/createTestApp';
 import { expectConsistentStorage } from '../../../dev/testing/expectConsistentStorage';
 import { STAND_IN_ORIGIN } from '../../../dev/webhookServer/route';
-import { createSeededPresets } from '../../domain/seedData';
+import { createSeededPresets, SEEDED_PRESET_IDS } from '../../domain/seedData';
 import { readAllHistory } from '../../storage/historyTransfer';
 
 async function exportBytes(app) {
@@ -113,6 +113,22 @@ describe('a small backup', () => {
       presets: createSeededPresets('uk'),
       settings: { tone: 'neutral', unitStandard: 'uk', firstUsedAt: getTimestampAt(0) },
     });
+  });
+
+  test('does not bring back a seeded preset that was deleted', async () => {
+    await source.actions.deletePreset(SEEDED_PRESET_IDS.wine);
+    await importBytes(target, await exportBytes(source));
+    expect(target.getState().presets).toEqual(source.getState().presets);
+  });
+
+  test('neither keeps nor restores a photo that a newer entry has dropped', async () => {
+    await importBytes(target, bytes);
+    await source.advanceMinutes(5);
+    const [entry] = await source.storage.days.readEntries('2027-01-15');
+    await source.actions.updateEntry(entry, { changes: { photoUri: null } });
+    await importBytes(target, await exportBytes(source));
+    await importBytes(target, bytes);
+    expect(target.services.photoStore.photos.size).toBe(0);
   });
 
   test('changes nothing when imported twice', async () => {

@@ -15,7 +15,7 @@ import { AppError } from '../../lib/errors';
 import { readAllHistory } from '../../storage/historyTransfer';
 import { getTimestamp } from '../contextHelpers';
 import { ensureStateLoaded } from '../loadState';
-import { runSteps, skipUnreadable } from './transferSteps';
+import { runSteps, skipUnreadableRecord } from './transferSteps';
 
 const ENTRY_CHUNK_SIZE = 250;
 
@@ -26,7 +26,7 @@ async function readBackupData(context) {
   const history = await readAllHistory(storage);
   const unreadableKeys = new Set([...store.getState().unreadableKeys, ...history.unreadableKeys]);
   const readList = async (name) =>
-    (await skipUnreadable(storage[name].readAll, () => unreadableKeys.add(name))) ?? [];
+    (await skipUnreadableRecord(storage[name].readAll, () => unreadableKeys.add(name))) ?? [];
 
   const data = {
     app: BACKUP_APP_NAME,

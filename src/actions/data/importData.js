@@ -5,13 +5,15 @@ import {
   mergeSettings,
   mergeWebhooks,
 } from '../../domain/backupMerge';
+import { listReminderPhotos } from '../../domain/photos';
 import { createBackupError } from '../../lib/backup/backupErrors';
 import { openBackupFile } from '../../lib/backup/backupFile';
-import { findOversizedPart, listHistoryWrites } from '../../storage/historyTransfer';
+import { planHistoryMerge } from '../../storage/historyMerge';
+import { findOversizedPart } from '../../storage/historyTransfer';
 import { getNow, refreshQueries, saveStateValue } from '../contextHelpers';
 import { requestStatusNotification } from '../notifications/statusRequest';
 import { runMutation } from '../runMutation';
-import { runSteps, skipUnreadable } from './transferSteps';
+import { runSteps, skipUnreadableRecord } from './transferSteps';
 
 /** Lets the user pick a file and validates all of it. Resolves with the backup, or null on cancel. */
 export async function pickBackup(context, onProgress) {
@@ -56,29 +58,43 @@ function listStateWrites(context, data) {
   ];
 }
 
-function listPhotoWrites({ photoStore }, photos) {
-  return photos
-    .filter(({ fileName }) => !photoStore.hasPhoto(fileName))
-    .map(
+/** A photo is written before the records that use it, and only if the merged data uses it. */
+async function listImportWrites(context, { data, photos }) {
+  const { photoStore } = context.services;
+  const { coPilots } = context.store.getState();
+  const plan = await planHistoryMerge(context.storage, data);
+  const usedFileNames = new Set([
+    ...plan.fileNames,
+    ...mergeItems(coPilots, data.coPilots).flatMap(listReminderPhotos),
+  ]);
+  const newPhotos = photos.filter(
+    ({ fileName }) => usedFileNames.has(fileName) && !photoStore.hasPhoto(fileName),
+  );
+  const replacedFileNames = [
+    ...plan.previousFileNames,
+    ...coPilots.flatMap(listReminderPhotos),
+  ].filter((fileName) => !usedFileNames.has(fileName));
+  return [
+    ...newPhotos.map(
       ({ fileName, readBytes }) =>
         () =>
           photoStore.writePhoto(fileName, readBytes()),
-    );
+    ),
+    ...listStateWrites(context, data),
+    ...plan.writes,
+    ...replacedFileNames.map((fileName) => () => photoStore.deletePhoto(fileName)),
+  ];
 }
 
 /** Merges a backup from `pickBackup`. It removes nothing, so an interrupted import can be repeated. */
-export function importBackup(context, { data, photos }, onProgress) {
+export function importBackup(context, backup, onProgress) {
   return runMutation(context, async () => {
-    const { storage, store, services } = context;
+    const { storage, store } = context;
     let skippedCount = 0;
-    const writes = [
-      ...listPhotoWrites(services, photos),
-      ...listStateWrites(context, data),
-      ...(await listHistoryWrites(storage, data)),
-    ];
+    const writes = await listImportWrites(context, backup);
     try {
       await runSteps(
-        writes.map((write) => () => skipUnreadable(write, () => (skippedCount += 1))),
+        writes.map((write) => () => skipUnreadableRecord(write, () => (skippedCount += 1))),
         onProgress,
       );
     } finally {

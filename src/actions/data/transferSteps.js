@@ -1,4 +1,4 @@
-/** Runs `steps` in order and reports the completed share (0-1) whenever its percentage changes. */
+/** Runs `steps` in order and reports the completed ratio (0-1) whenever its percentage changes. */
 export async function runSteps(steps, onProgress) {
   let reportedPercent = 0;
   for (const [index, runStep] of steps.entries()) {
@@ -11,7 +11,7 @@ export async function runSteps(steps, onProgress) {
 }
 
 /** One damaged record must not stop a transfer: calls `onSkip` for it and resolves with null. */
-export async function skipUnreadable(operation, onSkip) {
+export async function skipUnreadableRecord(operation, onSkip) {
   try {
     return await operation();
   } catch (error) {

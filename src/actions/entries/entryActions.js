@@ -6,7 +6,6 @@ import { assertValidTime } from '../../lib/timeErrors';
 import { createUnlockError } from '../billing';
 import { getFormatter, getNow } from '../contextHelpers';
 import { readEventRecord } from '../events/eventWrites';
-import { announceAlerts } from '../notifications/banners';
 import { runMutation } from '../runMutation';
 import { showToast } from '../toast';
 import { buildEntry, removeEntry, saveEventEntry, saveSingleEntry } from './entryWrites';
@@ -29,7 +28,7 @@ async function saveEntry(context, values, { previousEntry = null, canExtendEvent
   const entry = buildEntry(context, record, values);
   if (record) {
     const holdUntil = createTimestamp(now.getTime() + UNDO_TIMEOUT_MS);
-    announceAlerts(context, await saveEventEntry(context, record, { entry, holdUntil }));
+    await saveEventEntry(context, record, { entry, holdUntil });
   } else {
     await saveSingleEntry(context, entry, previousEntry);
   }

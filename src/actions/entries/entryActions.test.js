@@ -1,4 +1,12 @@
-import { BEER, buildAlert, getTimeAt, getTimestampAt, WATER } from '../../../dev/testing/builders';
+import {
+  BEER,
+  buildAlert,
+  buildReminder,
+  getMinutesAt,
+  getTimeAt,
+  getTimestampAt,
+  WATER,
+} from '../../../dev/testing/builders';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { getHydrationQuery } from '../../store/activityQueries';
 
@@ -70,4 +78,19 @@ test.each([
   await app.startEventWith({ limitUnits: 3, alerts: [buildAlert('near_limit', 80)] });
   await runAction(app, await app.actions.logEntry(BEER));
   expect(app.getState().banners).toHaveLength(expectedCount);
+});
+
+test('correcting a mistyped strength reverts its limit alert', async () => {
+  await app.startEventWith({ alerts: [buildAlert('over_limit', 100)] });
+  const entry = await app.actions.logEntry({ ...BEER, abv: 45 });
+  await app.actions.updateEntry(entry, { changes: { abv: 4.5 } });
+  expect(app.getState().activeRecord.event.firedAlertIds).toEqual([]);
+});
+
+test('moving the start leaves the next reminder in its interval', async () => {
+  await app.startEventWith({ reminders: [buildReminder()] });
+  await app.advanceMinutes(46);
+  await app.actions.logEntry({ ...WATER, at: getTimestampAt(-40) }, { canExtendEvent: true });
+  await app.actions.waitUntilIdle();
+  expect(getMinutesAt(app.services.notifier.getPending()[0].deliverAt)).toBe(90);
 });

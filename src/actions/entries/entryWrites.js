@@ -1,19 +1,13 @@
 // Steps shared by the screens' actions and the notification handler. They run in the write queue.
-import {
-  addFiredAlerts,
-  fireLimitAlerts,
-  listRevertibleAlerts,
-  removeFiredAlerts,
-} from '../../domain/alerts';
 import { findById, removeById, upsertById } from '../../domain/collections';
 import { getDrinkingDate } from '../../domain/dates';
 import { createEntry } from '../../domain/entries';
 import { clampTimestamp, extendEventSpan } from '../../domain/events';
 import { listEntryPhotos } from '../../domain/photos';
 import { getNow, getTimestamp, refreshQueries } from '../contextHelpers';
-import { readEventRecord, saveEventRecord } from '../events/eventWrites';
+import { readEventRecord } from '../events/eventWrites';
+import { saveRecordWithAlerts } from '../events/limitAlerts';
 import { writeAndReleasePhotos } from '../photos/photoCleanup';
-import { cancelUnsentDeliveries } from '../webhooks/alertDeliveries';
 
 /** `record` is null for an entry outside events. Without `values.at`, the entry is timed now. */
 export function buildEntry(context, record, values) {
@@ -27,19 +21,16 @@ export function buildEntry(context, record, values) {
   });
 }
 
-/** Stores the entry and the limit alerts that it fires in one write. Returns those alerts. */
-export async function saveEventEntry(context, previousRecord, { entry, holdUntil = null }) {
+export function saveEventEntry(context, previousRecord, { entry, holdUntil = null }) {
   const record = {
     event: extendEventSpan(previousRecord.event, entry),
     entries: upsertById(previousRecord.entries, entry),
   };
-  const firedAlerts = fireLimitAlerts(record, {
-    firedTime: getNow(context),
-    entryId: entry.id,
-    holdUntil,
-  });
-  await saveEventRecord(context, addFiredAlerts(record, firedAlerts), previousRecord);
-  return firedAlerts;
+  return saveRecordWithAlerts(
+    context,
+    { record, previousRecord },
+    { entryId: entry.id, holdUntil },
+  );
 }
 
 export function saveSingleEntry(context, entry, previousEntry = null) {
@@ -79,9 +70,7 @@ async function removeSingleEntry(context, { id, at }) {
 async function removeEventEntry(context, { id, eventId }) {
   const previousRecord = await readEventRecord(context, eventId);
   const record = { ...previousRecord, entries: removeById(previousRecord.entries, id) };
-  // Deliveries go first: if the event write is interrupted, they are derived from it again.
-  const revertedAlerts = await cancelUnsentDeliveries(context, listRevertibleAlerts(record));
-  await saveEventRecord(context, removeFiredAlerts(record, revertedAlerts), previousRecord);
+  await saveRecordWithAlerts(context, { record, previousRecord });
 }
 
 /** Needs only `{ id, eventId, at }`. Removing an absent entry changes nothing. */

@@ -2,6 +2,7 @@ import { findById } from '../../domain/collections';
 import { listCoPilots } from '../../domain/coPilots';
 import {
   createEvent,
+  encloseEntries,
   endEventRecord,
   findEventSpanError,
   findStartTimeError,
@@ -24,7 +25,7 @@ function assertNoActiveEvent(context) {
 
 function saveEventChanges(context, record, changes) {
   const event = { ...record.event, ...changes, updatedAt: getTimestamp(context) };
-  return saveEventRecord(context, { ...record, event }, record);
+  return saveEventRecord(context, encloseEntries({ ...record, event }), record);
 }
 
 /** `values` is `{ title, coPilotId, startedAt, plannedEndAt, guessDrinks }`. Resolves with the event. */

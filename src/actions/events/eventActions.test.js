@@ -55,3 +55,12 @@ test('a backdated start shows an alert that is already overdue', async () => {
   );
   expect(app.getState().banners).toMatchObject([{ title: 'Water break. Green, on pace' }]);
 });
+
+test('an end picked in the minute of the last entry encloses that entry', async () => {
+  await app.advanceMinutes(30.4);
+  await app.logEntries(BEER);
+  await app.advanceMinutes(10);
+  await app.actions.endEvent(event.id);
+  await app.actions.updateEvent(event.id, { endedAt: getTimestampAt(30) });
+  expect((await app.storage.events.readRecord(event.id)).event.endedAt).toBe(getTimestampAt(30.4));
+});

@@ -2,16 +2,18 @@ import { isLimitAlert } from '../../domain/alerts';
 import { findById, removeById } from '../../domain/collections';
 import { MS_PER_MINUTE } from '../../domain/dates';
 import { createAlertNotifications } from '../../lib/notificationContent';
+import { canSystemDeliver } from '../../store/appStore';
 import { getNow } from '../contextHelpers';
 import { getContentState } from './notificationState';
 
-// An item overdue by more than this fell due in the background, where the system showed it.
+// An item overdue by more than this fell due in the background.
 const FOREGROUND_TOLERANCE_MS = 5000;
 // A banner covers the header, and the light that it states goes out of date.
 const BANNER_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 
 /** Puts `notification` on top, in place of an earlier banner from the same reminder or alert. */
 export function showBanner(context, notification) {
+  context.notifications.shownBannerIds.add(notification.id);
   const expiresAt = getNow(context).getTime() + BANNER_TIMEOUT_MS;
   context.store.setState(({ banners }) => ({
     banners: [
@@ -54,13 +56,14 @@ export function removeExpiredBanners(context) {
 export function showDueBanners(context) {
   const { notifications, services, store } = context;
   if (!services.appState.isActive()) return;
-  const { notifPermission, isSchedulingFailed } = store.getState();
-  const canSystemDeliver = notifPermission === 'granted' && !isSchedulingFailed;
   const now = getNow(context);
 
   notifications.schedule
     .filter(({ deliverAt }) => deliverAt <= now)
-    .filter(({ deliverAt }) => !canSystemDeliver || now - deliverAt <= FOREGROUND_TOLERANCE_MS)
+    .filter(
+      ({ deliverAt }) =>
+        !canSystemDeliver(store.getState()) || now - deliverAt <= FOREGROUND_TOLERANCE_MS,
+    )
     .forEach((notification) => showBanner(context, notification));
   notifications.schedule = notifications.schedule.filter(({ deliverAt }) => deliverAt > now);
 }

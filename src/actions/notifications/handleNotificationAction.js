@@ -5,7 +5,7 @@ import { buildEntry, removeEntry, saveEventEntry, saveSingleEntry } from '../ent
 import { endEvent } from '../events/eventActions';
 import { runMutation } from '../runMutation';
 import { reportError } from '../toast';
-import { announceAlerts, showBanner } from './banners';
+import { showBanner } from './banners';
 import { requestStatusNotification } from './statusRequest';
 
 const MAX_HANDLED_KEY_COUNT = 20;
@@ -15,15 +15,16 @@ async function logButtonEntry(context, { entryValues }, key) {
   const handledKeys = await storage.handledActionKeys.readAll();
   if (handledKeys.includes(key)) return;
 
+  const record = entryValues.eventId === null ? null : store.getState().activeRecord;
   // The key is also the entry id, so a repeat before the key is stored overwrites the same entry.
-  const record = store.getState().activeRecord;
   const entry = buildEntry(context, record, { ...entryValues, id: key });
-  if (record) announceAlerts(context, await saveEventEntry(context, record, { entry }));
+  if (record) await saveEventEntry(context, record, { entry });
   else await saveSingleEntry(context, entry);
 
   requestStatusNotification(context, {
     headline: `${entry.name} logged`,
-    undoEntry: entry,
+    entry,
+    canUndo: true,
   });
   await storage.handledActionKeys
     .writeAll([...handledKeys, key].slice(-MAX_HANDLED_KEY_COUNT))
@@ -32,7 +33,7 @@ async function logButtonEntry(context, { entryValues }, key) {
 
 async function undoButtonEntry(context, { entry }) {
   await removeEntry(context, entry);
-  requestStatusNotification(context, { headline: `${entry.name} removed` });
+  requestStatusNotification(context, { headline: `${entry.name} removed`, entry });
 }
 
 const BUTTON_HANDLERS = {

@@ -9,7 +9,7 @@ import { createTestApp, failStorageCalls } from '../../../dev/testing/createTest
 import { DEFAULT_CO_PILOT } from '../../domain/coPilots';
 import { MS_PER_MINUTE } from '../../domain/dates';
 import { calculatePace } from '../../domain/pace';
-import { SEEDED_PRESET_IDS } from '../../domain/seedData';
+import { DEFAULT_SETTINGS, SEEDED_PRESET_IDS } from '../../domain/seedData';
 
 let app;
 let notifier;
@@ -168,4 +168,14 @@ describe('six hours across midnight, driven by buttons with memory discarded bet
     expect(statedLights.size).toBeGreaterThan(15);
     for (const { text, expected } of statedLights.values()) expect(text).toMatch(expected);
   });
+});
+
+test('Water on a hydration reminder does not revive an inactive event', async () => {
+  await app.actions.updateSettings({
+    hydrationReminders: { ...DEFAULT_SETTINGS.hydrationReminders, enabled: true },
+  });
+  await app.startEventWith();
+  await app.advanceMinutes(840);
+  await app.tapNotification('Water');
+  expect([app.getEntryNames(), notifier.presented[0].title]).toEqual([[], 'Water logged']);
 });

@@ -7,7 +7,11 @@ export function createNotificationState() {
     enqueueSync: pLimit(1),
     schedule: [],
     statusRequest: null,
+    // Timed alerts just recorded, whose notification may or may not have reached the user.
+    dueAlerts: [],
+    // Alerts to post as notifications at the next sync.
     unpostedAlerts: [],
+    shownBannerIds: new Set(),
     shouldRescheduleAll: false,
   };
 }

@@ -1,4 +1,4 @@
 /** Makes the next sync replace all delivered notifications with a current status notification. */
-export function requestStatusNotification({ notifications }, { headline, undoEntry } = {}) {
-  notifications.statusRequest = { headline, undoEntry };
+export function requestStatusNotification({ notifications }, { headline, entry, canUndo } = {}) {
+  notifications.statusRequest = { headline, entry, canUndo };
 }

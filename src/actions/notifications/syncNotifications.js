@@ -4,10 +4,12 @@ import {
   createAlertNotifications,
   createScheduledNotification,
   createStatusNotification,
+  getScheduledId,
 } from '../../lib/notificationContent';
+import { canSystemDeliver } from '../../store/appStore';
 import { getNow } from '../contextHelpers';
 import { cancelTimer, setTimer } from '../timers';
-import { showDueBanners } from './banners';
+import { announceAlerts, showDueBanners } from './banners';
 import { getContentState } from './notificationState';
 
 function scheduleNextBanner(context) {
@@ -33,16 +35,20 @@ function listImmediateNotifications(context, statusRequest, state) {
   return [createStatusNotification({ ...statusRequest, id }, state), ...alertItems];
 }
 
-/** Cancels the pending notifications that differ from `schedule` and returns the missing ones. */
-async function cancelOutdated({ notifications, services: { notifier } }, schedule) {
+/** Cancels the pending notifications that `schedule` lacks, and returns the new and changed ones. */
+async function cancelOutdatedNotifications(
+  { notifications, services: { notifier } },
+  schedule,
+  pending,
+) {
   const { shouldRescheduleAll } = notifications;
   notifications.shouldRescheduleAll = false;
 
-  const pending = await notifier.listPending();
   const isCurrent = (item) =>
     !shouldRescheduleAll && JSON.stringify(item) === JSON.stringify(findById(schedule, item.id));
   const currentIds = pending.filter(isCurrent).map(({ id }) => id);
-  const outdatedIds = pending.map(({ id }) => id).filter((id) => !currentIds.includes(id));
+  // Scheduling replaces an item with the same id, so a suspension in between leaves no gap.
+  const outdatedIds = pending.map(({ id }) => id).filter((id) => !findById(schedule, id));
   if (outdatedIds.length > 0) await notifier.cancel(outdatedIds);
   return schedule.filter(({ id }) => !currentIds.includes(id));
 }
@@ -55,9 +61,25 @@ async function refreshPermission({ services, store }) {
   return permission;
 }
 
+/** An alert fires only once, so one that the system could not show, or is late with, is shown now. */
+function announceMissedAlerts(context, pending) {
+  const { notifications, store } = context;
+  const firedAlerts = store.getState().activeRecord?.event.firedAlerts ?? [];
+  const missedAlerts = notifications.dueAlerts.splice(0).filter(({ id, alert, firedAt }) => {
+    const scheduledId = getScheduledId(alert.id, Date.parse(firedAt));
+    const wasDelivered = canSystemDeliver(store.getState()) && !findById(pending, scheduledId);
+    return (
+      findById(firedAlerts, id) && !wasDelivered && !notifications.shownBannerIds.has(scheduledId)
+    );
+  });
+  announceAlerts(context, missedAlerts);
+}
+
 async function runSync(context) {
   const { notifications, services, store } = context;
   const permission = await refreshPermission(context);
+  const pending = await services.notifier.listPending();
+  announceMissedAlerts(context, pending);
   const state = getContentState(context);
   const schedule = buildNotificationSchedule(state).map((item) =>
     createScheduledNotification(item, state),
@@ -68,7 +90,7 @@ async function runSync(context) {
 
   const immediateItems = listImmediateNotifications(context, statusRequest, state);
   if (statusRequest) await services.notifier.dismissAll();
-  const missingItems = await cancelOutdated(context, schedule);
+  const missingItems = await cancelOutdatedNotifications(context, schedule, pending);
   if (permission !== 'granted') return;
 
   const results = [];

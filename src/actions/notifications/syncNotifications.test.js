@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import {
   BEER,
+  buildAlert,
   buildReminder,
   FOOD,
   getTimeAt,
@@ -85,8 +86,8 @@ test.each([
   },
 );
 
-test('resuming reschedules everything where exact alarms may have been granted', async () => {
-  const app = await createTestApp({ systemSettings: { needsExactAlarmPermission: true } });
+test('resuming reschedules everything where alarms can be stale', async () => {
+  const app = await createTestApp({ systemSettings: { canAlarmsBeStale: true } });
   app.actions.startLifecycle();
   await app.startEventWith({ reminders: [buildReminder()] });
   const schedule = jest.spyOn(app.services.notifier, 'schedule');
@@ -112,4 +113,16 @@ test('a banner closes by itself after 3 min', async () => {
   expect(app.getState().banners).toHaveLength(1);
   await app.advanceMinutes(1);
   expect(app.getState().banners).toHaveLength(0);
+});
+
+test.each([
+  ['denied permission', 'denied'],
+  ['a late alarm', 'granted'],
+])('a timed alert missed through %s shows at the next launch', async (_, permission) => {
+  const app = await createTestApp();
+  app.services.notifier.setPermission(permission);
+  await app.startEventWith({ alerts: [buildAlert('water', 60)] });
+  app.services.clock.setNow(getTimeAt(62));
+  await app.restartApp();
+  expect(app.getState().banners).toMatchObject([{ title: 'Water break. Green, on pace' }]);
 });

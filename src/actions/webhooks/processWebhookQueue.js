@@ -3,6 +3,7 @@ import {
   beginAttempt,
   finishAttempt,
   getDueTime,
+  hasAttemptsLeft,
   isExpired,
   isQueued,
 } from '../../domain/webhookDelivery';
@@ -36,6 +37,8 @@ async function claimDueDeliveries(context, isOnline) {
     const webhook = findById(context.store.getState().webhooks, delivery.webhookId);
     if (isExpired(delivery, now)) {
       await saveDelivery(context, { ...delivery, state: 'failed', errorCode: 'expired' });
+    } else if (!hasAttemptsLeft(delivery)) {
+      await saveDelivery(context, finishAttempt(delivery, { errorCode: 'timeout' }, now));
     } else if (!webhook?.url) {
       await saveDelivery(context, { ...delivery, state: 'failed', errorCode: 'url_missing' });
     } else if (isOnline && getDueTime(delivery, context.services.appState.isActive()) <= now) {
@@ -47,19 +50,22 @@ async function claimDueDeliveries(context, isOnline) {
   return claims;
 }
 
+export function saveLastStatus(context, webhookId, { status = null }) {
+  const changes = { lastStatus: status, lastSentAt: getTimestamp(context) };
+  const webhooks = context.store
+    .getState()
+    .webhooks.map((webhook) => (webhook.id === webhookId ? { ...webhook, ...changes } : webhook));
+  return saveStateValue(context, 'webhooks', webhooks);
+}
+
 async function recordResult(context, deliveryId, result) {
-  const { webhookDeliveries, webhooks } = context.store.getState();
+  const { webhookDeliveries } = context.store.getState();
   const delivery = findById(webhookDeliveries, deliveryId);
   // The webhook, or all data, was deleted while the request was in flight.
   if (!delivery) return;
 
   await saveDelivery(context, finishAttempt(delivery, result, getNow(context)));
-  const webhook = {
-    ...findById(webhooks, delivery.webhookId),
-    lastStatus: result.status ?? null,
-    lastSentAt: getTimestamp(context),
-  };
-  await saveStateValue(context, 'webhooks', upsertById(webhooks, webhook));
+  await saveLastStatus(context, delivery.webhookId, result);
 }
 
 function scheduleNextRun(context) {

@@ -3,7 +3,7 @@
 import { createFakeClock } from '../../../dev/clock.fake';
 import { DEFAULT_FAKE_TIME } from '../../../dev/createFakeServices';
 import { BEER, buildAlert, buildWebhook, WATER } from '../../../dev/testing/builders';
-import { createTestApp } from '../../../dev/testing/createTestApp';
+import { createTestApp, failStorageCalls } from '../../../dev/testing/createTestApp';
 import { routeToWebhookServer, STAND_IN_ORIGIN } from '../../../dev/webhookServer/route';
 import { startWebhookServer } from '../../../dev/webhookServer/startWebhookServer';
 import { getWebhookStatus } from '../../lib/webhookText';
@@ -229,4 +229,16 @@ test('deleteWebhook unlinks it from alerts', async () => {
   await startLinkedEvent();
   await app.actions.deleteWebhook(app.getState().webhooks[0].id);
   expect(app.getState().coPilots[0].alerts[0].webhookIds).toEqual([]);
+});
+
+test('attempts whose result is never stored still stop at four', async () => {
+  failStorageCalls(app.services, ({ value }) => value?.includes('"state":"sent"'));
+  await sendAlert('');
+  await app.advanceMinutes(120);
+  expect([getStatusLabel(), server.requests.length]).toEqual(['failed', 4]);
+});
+
+test('a test of a saved webhook sets its status', async () => {
+  await app.actions.sendTestWebhook(await app.actions.saveWebhook(buildWebhook()));
+  expect(getStatusLabel()).toBe('200');
 });

@@ -4,7 +4,7 @@ import { buildWebhookRequest } from '../../domain/webhookRequest';
 import { getTestValues } from '../../lib/webhookText';
 import { getFormatter, getNow, getTimestamp, saveStateValue } from '../contextHelpers';
 import { runMutation } from '../runMutation';
-import { saveDelivery } from './processWebhookQueue';
+import { saveDelivery, saveLastStatus } from './processWebhookQueue';
 
 /** Updates the webhook `values.id`, or else creates one. Resolves with the webhook. */
 export function saveWebhook(context, values) {
@@ -57,9 +57,12 @@ export async function sendTestWebhook(context, webhook) {
   const { network, httpClient, random } = context.services;
   if (!(await network.isOnline())) return { errorCode: 'offline' };
   const values = getTestValues(getFormatter(context), getNow(context));
-  return httpClient.sendRequest(
+  const result = await httpClient.sendRequest(
     buildWebhookRequest({ webhook, values, idempotencyKey: random.createId() }),
   );
+  const isSavedUrl = findById(context.store.getState().webhooks, webhook.id)?.url === webhook.url;
+  if (isSavedUrl) await runMutation(context, () => saveLastStatus(context, webhook.id, result));
+  return result;
 }
 
 function updateFailedDelivery(context, deliveryId, getNextDelivery) {

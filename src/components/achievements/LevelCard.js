@@ -17,7 +17,7 @@ export function LevelCard({ progress: { xp, level, achievements }, onPress }) {
           </Text>
           <ProgressBar
             label="Progress to the next level"
-            share={(xp - startXp) / (nextXp - startXp)}
+            ratio={(xp - startXp) / (nextXp - startXp)}
           />
           <Text variant="caption" color="foregroundSecondary">
             {formatNumber(nextXp - xp)} XP to level {level + 1}

@@ -14,7 +14,7 @@ const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - RING_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
-function ProgressRing({ share, color, children }) {
+function ProgressRing({ ratio, color, children }) {
   const colors = useColors();
   const circleProps = {
     cx: CENTER,
@@ -31,7 +31,7 @@ function ProgressRing({ share, color, children }) {
         <Circle
           {...circleProps}
           strokeLinecap="round"
-          strokeDasharray={`${share * CIRCUMFERENCE} ${CIRCUMFERENCE}`}
+          strokeDasharray={`${ratio * CIRCUMFERENCE} ${CIRCUMFERENCE}`}
           transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
       </Svg>
@@ -44,12 +44,12 @@ function ProgressRing({ share, color, children }) {
 
 export function ChallengeCard({ challenge }) {
   const { tone } = useSettings();
-  const { state, completedDays, completedShare, targetDays } = challenge;
+  const { state, completedDays, completedRatio, targetDays } = challenge;
   const pill = CHALLENGE_STATE_PILLS[state];
   return (
     <LeadCard tone={pill.tone}>
       <Column gap="md" isCentered>
-        <ProgressRing share={completedShare} color={TONE_ROLES[pill.tone].content}>
+        <ProgressRing ratio={completedRatio} color={TONE_ROLES[pill.tone].content}>
           <Cat mood={state === 'broken' ? 'attentive' : 'happy'} size={46} />
           <Text variant="hero">{completedDays}</Text>
           <Text variant="detail" color="foregroundSecondary">

@@ -70,7 +70,9 @@ export function BarChart({ title, bars, color = 'primary', height = 140, axisMax
       <ChartCanvas
         height={height}
         summary={`${title}. Highest: ${bars[values.indexOf(maxValue)].description}`}
-        role="slider"
+        // iOS maps only this legacy role, not role="slider", to the adjustable trait.
+        accessibilityRole="adjustable"
+        role={undefined}
         aria-valuemin={0}
         aria-valuemax={bars.length - 1}
         aria-valuenow={selectedIndex}

@@ -1,7 +1,7 @@
-import { calculateGreenShare } from '../../domain/pace';
+import { calculateGreenRatio } from '../../domain/pace';
 import { summarizeEvent } from '../../domain/summaries';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatDuration, formatShare } from '../../lib/text';
+import { formatDuration, formatRatio } from '../../lib/text';
 import { PaceChart } from '../charts/PaceChart';
 import { Card, Figures } from '../ui';
 
@@ -15,7 +15,7 @@ export function EventTotalsCard({ record }) {
           { value: formatter.formatUnits(grams), label: formatter.unitLabels.plural },
           { value: drinkCount, label: drinkCount === 1 ? 'drink' : 'drinks' },
           { value: formatDuration(durationMinutes), label: 'duration' },
-          { value: formatShare(calculateGreenShare(segments)), label: 'on pace' },
+          { value: formatRatio(calculateGreenRatio(segments)), label: 'on pace' },
         ]}
       />
       <PaceChart record={record} />

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { calculateAverageRating } from '../../domain/events';
-import { calculateGreenShare } from '../../domain/pace';
+import { calculateGreenRatio } from '../../domain/pace';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import {
   formatCount,
   formatDuration,
-  formatShare,
+  formatRatio,
   joinDetails,
   preventWrapping,
 } from '../../lib/text';
@@ -20,7 +20,7 @@ function PaceStrip({ segments }) {
     <View
       accessible
       role="img"
-      aria-label={`${formatShare(calculateGreenShare(segments))} on pace`}
+      aria-label={`${formatRatio(calculateGreenRatio(segments))} on pace`}
       style={styles.strip}
     >
       {segments.map(({ color, minutes }, index) => (

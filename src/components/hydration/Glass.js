@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 import { clampNumber } from '../../domain/numbers';
-import { formatShare } from '../../lib/text';
+import { formatRatio } from '../../lib/text';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 
 const WIDTH = 96;
@@ -10,17 +10,17 @@ const HEIGHT = 140;
 const WAVE_HEIGHT = 12;
 const WATER_COLOR = '#4DA3F0';
 
-/** `share` (0-1) sets the water level. */
-export function Glass({ share }) {
+/** `ratio` (0-1) sets the water level. */
+export function Glass({ ratio }) {
   const styles = useStyles();
   const surfaceY =
-    (1 - clampNumber(share, 0, 1)) * (HEIGHT - WAVE_HEIGHT) + (share > 0 ? 0 : WAVE_HEIGHT);
+    (1 - clampNumber(ratio, 0, 1)) * (HEIGHT - WAVE_HEIGHT) + (ratio > 0 ? 0 : WAVE_HEIGHT);
   const level = useAnimatedStyle(() => ({ transform: [{ translateY: withSpring(surfaceY) }] }));
   return (
     <View
       accessible
       role="img"
-      aria-label={`A glass, ${formatShare(Math.min(1, share))} full`}
+      aria-label={`A glass, ${formatRatio(Math.min(1, ratio))} full`}
       style={styles.glass}
     >
       <Animated.View style={level}>

@@ -37,7 +37,7 @@ export function HydrationCard() {
           <ProgressBar
             label="Water target"
             color="water"
-            share={day ? day.consumedMl / day.targetMl : 0}
+            ratio={day ? day.consumedMl / day.targetMl : 0}
           />
         </Column>
       </Touchable>

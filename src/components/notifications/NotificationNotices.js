@@ -1,5 +1,6 @@
 import { useActions } from '../../hooks/useActions';
 import { useAppState, useServices } from '../../hooks/useRuntime';
+import { canSystemDeliver } from '../../store/appStore';
 import { PhoneSettingsButton } from '../app/PhoneSettingsButton';
 import { Button, Notice } from '../ui';
 
@@ -7,8 +8,7 @@ import { Button, Notice } from '../ui';
 export function PermissionNotice() {
   const actions = useActions();
   const permission = useAppState((state) => state.notifPermission);
-  const isSchedulingFailed = useAppState((state) => state.isSchedulingFailed);
-  if (permission === 'granted' && !isSchedulingFailed) return null;
+  if (useAppState(canSystemDeliver)) return null;
 
   return (
     <Notice

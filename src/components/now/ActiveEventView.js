@@ -15,7 +15,7 @@ import { PaceChart } from '../charts/PaceChart';
 import { Timeline } from '../entries/Timeline';
 import { BacRow } from '../lab/BacRow';
 import { PermissionNotice } from '../notifications/NotificationNotices';
-import { Button, Card, Screen, TabHeader } from '../ui';
+import { Button, Card, ListGroup, ListRow, Screen, TabHeader } from '../ui';
 import { HintBubble } from './HintBubble';
 import { InactiveCard } from './InactiveCard';
 import { NowNotices } from './NowNotices';
@@ -80,7 +80,20 @@ export function ActiveEventView({ record, onStartEvent }) {
         isNewestFirst
         emptyMessage="Tap a button above and it appears here."
       />
-      <Button label="Start another event" variant="plain" isCompact onPress={onStartEvent} />
+      <ListGroup title="This event">
+        <ListRow
+          icon="create-outline"
+          tone="neutral"
+          title="Edit title and times"
+          onPress={() => navigation.navigate('ActiveEventEditor', { record })}
+        />
+        <ListRow
+          icon="airplane-outline"
+          tone="neutral"
+          title="Start another event"
+          onPress={onStartEvent}
+        />
+      </ListGroup>
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export function OnboardingStep({
         </Text>
         <View style={styles.side} />
       </Row>
-      <ProgressBar label={progressText} share={(stepIndex + 1) / stepCount} />
+      <ProgressBar label={progressText} ratio={(stepIndex + 1) / stepCount} />
     </View>
   );
 

@@ -1,4 +1,4 @@
-import { formatShare } from '../../lib/text';
+import { formatRatio } from '../../lib/text';
 import { Card, Notice, ProgressBar, Text } from '../ui';
 
 /** Shows the progress or the error of `useTransfer`; `children` are the buttons shown when idle. */
@@ -7,9 +7,9 @@ export function TransferFooter({ progress, errorMessage, progressLabel, children
     return (
       <Card gap="sm">
         <Text variant="strong">
-          {progressLabel} {formatShare(progress)}
+          {progressLabel} {formatRatio(progress)}
         </Text>
-        <ProgressBar label={progressLabel} share={progress} />
+        <ProgressBar label={progressLabel} ratio={progress} />
       </Card>
     );
   }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { sumBy } from '../../domain/collections';
 import { isTargetMet } from '../../domain/hydration';
+import { countChallengeDays } from '../../domain/soberChallenge';
 import { useCalendarDate } from '../../hooks/useClock';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
 import { describeChallengeStatus } from '../../lib/challengeText';
-import { formatCount, formatShare } from '../../lib/text';
+import { formatCount, formatRatio } from '../../lib/text';
 import { getHydrationQuery } from '../../store/activityQueries';
 import { spacing } from '../../theme/tokens';
 import { useChallenges } from '../challenges/useChallenges';
@@ -28,8 +28,8 @@ export function StatTiles({ compliance }) {
   const hydration = useStoredQuery(getHydrationQuery, useCalendarDate()).data;
   return (
     <Row align="stretch">
-      <StatTile title="On pace" value={formatShare(compliance)}>
-        <ProgressBar label="Time on pace" share={compliance ?? 0} color="paceGreen" />
+      <StatTile title="On pace" value={formatRatio(compliance)}>
+        <ProgressBar label="Time on pace" ratio={compliance ?? 0} color="paceGreen" />
       </StatTile>
       <StatTile
         title="Hydration streak"
@@ -54,7 +54,7 @@ export function StatTiles({ compliance }) {
 export function ChallengeDaysRow() {
   const navigation = useNavigation();
   const { challenges, query } = useChallenges();
-  const dayCount = sumBy(challenges, ({ completedDays }) => completedDays);
+  const dayCount = countChallengeDays(challenges);
   return (
     <ListRow
       icon="leaf-outline"

@@ -34,7 +34,7 @@ export function WeeklyGoalRow() {
           max={60 * step}
           step={step}
           value={Math.max(step, Math.round(weeklyGoalGrams / gramsPerUnit))}
-          formatValue={() => formatter.formatPlanAmount(weeklyGoalGrams)}
+          formatValue={(units) => formatter.formatPlanAmount(units * gramsPerUnit)}
           onChange={saveGoal}
         />
       )}

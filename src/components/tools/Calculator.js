@@ -7,6 +7,7 @@ import { STANDARD_SERVINGS } from '../../domain/seedData';
 import { useActions } from '../../hooks/useActions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useFreeLimit } from '../../hooks/useFreeLimit';
+import { useRunningEventId } from '../../hooks/useRunningEventId';
 import { useSettings } from '../../hooks/useRuntime';
 import { createVolumeValue } from '../../lib/fieldSchemas';
 import { calculatorFormSchema, PROOF_PER_ABV, PROOF_RANGE } from '../../lib/forms/calculatorForm';
@@ -25,6 +26,7 @@ const STANDARD_OPTIONS = UNIT_STANDARDS.map((value) => ({ value, label: UNIT_LAB
 
 export function Calculator() {
   const actions = useActions();
+  const eventId = useRunningEventId();
   const formatter = useFormatter();
   const settings = useSettings();
   const { openEditor } = useFreeLimit('presets', 'PresetEditor');
@@ -104,7 +106,7 @@ export function Calculator() {
           label="Log this drink"
           isFlexible
           onPress={handleSubmit((drink) =>
-            actions.logEntry({ type: 'drink', name: 'Drink', ...drink }),
+            actions.logEntry({ type: 'drink', name: 'Drink', eventId, ...drink }),
           )}
         />
       </Row>

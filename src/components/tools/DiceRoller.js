@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { sumBy } from '../../domain/collections';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
@@ -13,6 +13,8 @@ const SIDE_OPTIONS = Object.keys(DIE_SHAPES).map((sides) => ({
   value: Number(sides),
   label: `${sides} sides`,
 }));
+
+const describeTotal = (values) => `Total ${sumBy(values, Number)}`;
 
 export function DiceRoller() {
   const { random } = useServices();
@@ -32,9 +34,11 @@ export function DiceRoller() {
   }));
 
   const rollDice = () =>
-    startSpin(() =>
-      setRoll({ sideCount, values: values.map(() => random.getInteger(1, sideCount)) }),
-    );
+    startSpin(() => {
+      const rolledValues = values.map(() => random.getInteger(1, sideCount));
+      setRoll({ sideCount, values: rolledValues });
+      AccessibilityInfo.announceForAccessibility(describeTotal(rolledValues));
+    });
 
   return (
     <>
@@ -52,8 +56,8 @@ export function DiceRoller() {
             </Animated.View>
           ))}
         </Row>
-        <Text variant="title" isCentered aria-live="polite">
-          {hasResult && !isSpinning ? `Total ${sumBy(values, Number)}` : 'Feeling lucky?'}
+        <Text variant="title" isCentered>
+          {hasResult && !isSpinning ? describeTotal(values) : 'Feeling lucky?'}
         </Text>
       </LeadCard>
       <Button label="Roll" icon="dice" onPress={rollDice} />

@@ -1,12 +1,18 @@
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 export function FieldError({ message }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <Row gap="xs" align="flex-start" role="alert" aria-live="polite" accessible>
+    <Row gap="xs" align="flex-start" role="alert" accessible>
       <Icon name="alert-circle" size={18} color="paceRed" />
       <Text variant="label" color="paceRed">
         {message}

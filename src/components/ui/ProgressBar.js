@@ -4,10 +4,10 @@ import { clampNumber } from '../../domain/numbers';
 import { createThemedStyles, useColors } from '../../theme/ThemeProvider';
 import { radii } from '../../theme/tokens';
 
-/** `share` is 0-1 and `color` is a palette role. */
-export function ProgressBar({ label, share, color = 'primary' }) {
+/** `ratio` is 0-1 and `color` is a palette role. */
+export function ProgressBar({ label, ratio, color = 'primary' }) {
   const styles = useStyles();
-  const percent = Math.round(clampNumber(share, 0, 1) * 100);
+  const percent = Math.round(clampNumber(ratio, 0, 1) * 100);
   const animatedPercent = useDerivedValue(() => withTiming(percent));
   const fillWidth = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
   return (

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { clampNumber, parseDecimal, roundHalfUp } from '../../domain/numbers';
 import { useFormatter } from '../../hooks/useFormatter';
 import { fonts, sizes } from '../../theme/tokens';
@@ -45,10 +45,18 @@ export function Stepper({
   emptyLabel,
   ...fieldProps
 }) {
+  function getNextValue(direction) {
+    if (value === null) return min;
+    if (value <= min && direction < 0) return null;
+    return clampNumber(roundHalfUp(value + direction * step, 2), min, max);
+  }
+
   function handleStep(direction) {
-    if (value === null) onChange(min);
-    else if (value <= min && direction < 0) onChange(null);
-    else onChange(clampNumber(roundHalfUp(value + direction * step, 2), min, max));
+    const nextValue = getNextValue(direction);
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(
+      nextValue === null ? emptyLabel : formatValue(nextValue),
+    );
   }
 
   const canDecrease = emptyLabel ? value !== null : value > min;
@@ -60,7 +68,6 @@ export function Stepper({
       onStep={handleStep}
     >
       <Text
-        aria-live="polite"
         variant={value === null ? 'strong' : 'heading'}
         color={value === null ? 'foregroundTertiary' : 'foreground'}
         isCentered

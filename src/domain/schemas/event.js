@@ -38,6 +38,8 @@ export const eventSchema = z.object({
   coPilotSnapshot: coPilotSnapshotSchema,
   state: z.enum(['active', 'landed']),
   startedAt: timestampSchema,
+  // The original start: moving `startedAt` must not shift reminders that were already delivered.
+  reminderStartAt: timestampSchema,
   plannedEndAt: timestampSchema.nullable(),
   endedAt: timestampSchema.nullable(),
   guessDrinks: createRangeSchema(GUESS_RANGE).int().nullable(),

@@ -28,14 +28,21 @@ export const reviewSchema = eventSchema
   .pick({ ratings: true, coverUri: true })
   .extend({ notes: createTextField({ maxLength: MAX_NOTES_LENGTH }) });
 
-export function createEventEditorSchema(entries, clock) {
-  return reviewSchema
-    .extend({
-      title: createNameField('Give the event a title'),
-      startedAt: z.string(),
-      endedAt: z.string(),
-    })
+function addSpanFields(schema, entries, clock) {
+  return schema
+    .extend({ title: createNameField('Give the event a title'), startedAt: z.string() })
     .superRefine((values, refinement) =>
-      addTimeIssue(refinement, findEventSpanError({ ...values, entries, now: clock.getNow() })),
+      addTimeIssue(
+        refinement,
+        findEventSpanError({ endedAt: null, ...values, entries, now: clock.getNow() }),
+      ),
     );
+}
+
+export function createEventEditorSchema(entries, clock) {
+  return addSpanFields(reviewSchema.extend({ endedAt: z.string() }), entries, clock);
+}
+
+export function createActiveEventSchema(entries, clock) {
+  return addSpanFields(eventSchema.pick({ plannedEndAt: true }), entries, clock);
 }

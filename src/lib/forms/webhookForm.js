@@ -16,17 +16,17 @@ import { WEBHOOK_TEMPLATES } from '../webhookTemplates';
 
 const CHAT_ID_PATTERN = /("chat_id":\s*)"([^"]*)"/;
 
-function findPlaceholderProblem(text) {
+function findPlaceholderError(text) {
   const placeholder = findUnknownPlaceholder(text);
   return placeholder
     ? `${placeholder} isn’t a placeholder. Use ${PLACEHOLDER_NAMES.join(', ')}`
     : null;
 }
 
-function findUrlProblem(url) {
+function findUrlError(url) {
   if (!url.startsWith('https://')) return 'The URL must start with https://';
   if (getUrlHost(url) === null) return 'That doesn’t look like a web address. Copy it again';
-  return findPlaceholderProblem(url);
+  return findPlaceholderError(url);
 }
 
 /** A phone keyboard may have typed curly quotes where JSON needs straight ones. */
@@ -36,15 +36,15 @@ function repairQuotes(template) {
     : template;
 }
 
-function findTemplateProblem(template) {
+function findTemplateError(template) {
   if (template === '') return 'Write the message to send';
   if (isJsonTemplate(template) && !isValidJson(template)) {
     return 'That isn’t valid JSON. Check the commas and brackets, and keep placeholders inside quotes';
   }
-  return findPlaceholderProblem(template);
+  return findPlaceholderError(template);
 }
 
-function findChatIdProblem(chatId) {
+function findChatIdError(chatId) {
   return /^(-?\d+|@\w+)$/.test(chatId) ? null : 'Enter the chat’s number, or a channel’s @name';
 }
 
@@ -59,12 +59,12 @@ export const webhookFormSchema = webhookSchema
     chatId: z.string().trim(),
   })
   .superRefine(({ service, method, url, bodyTemplate, chatId }, refinement) => {
-    const problems = {
-      url: findUrlProblem(url),
-      bodyTemplate: method === 'POST' && findTemplateProblem(bodyTemplate),
-      chatId: service === 'telegram' && findChatIdProblem(chatId),
+    const errors = {
+      url: findUrlError(url),
+      bodyTemplate: method === 'POST' && findTemplateError(bodyTemplate),
+      chatId: service === 'telegram' && findChatIdError(chatId),
     };
-    for (const [fieldName, message] of Object.entries(problems)) {
+    for (const [fieldName, message] of Object.entries(errors)) {
       if (message) refinement.addIssue({ code: 'custom', path: [fieldName], message });
     }
   })

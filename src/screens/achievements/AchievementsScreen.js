@@ -47,7 +47,7 @@ function AchievementRow({ definition: { key, xp, metric, target }, progress }) {
       {!earned && count > 0 && (
         <Row gap="sm">
           <Column isFlexible>
-            <ProgressBar label={`Progress to ${name}`} share={count / target} />
+            <ProgressBar label={`Progress to ${name}`} ratio={count / target} />
           </Column>
           <Text variant="small" color="foregroundSecondary">
             {count} of {target}

@@ -32,7 +32,7 @@ function RunningDetails({ challenge }) {
   const actions = useActions();
   const requestConfirmation = useConfirm();
   const { formatTime } = useFormatter();
-  const formatMoment = (timestamp) =>
+  const formatTimestamp = (timestamp) =>
     `${formatDate(getCalendarDate(timestamp), 'EEE d MMMM yyyy')} at ${formatTime(timestamp)}`;
 
   async function cancelChallenge() {
@@ -46,12 +46,12 @@ function RunningDetails({ challenge }) {
           icon="play-outline"
           tone="green"
           title="Started"
-          detail={formatMoment(challenge.startDate)}
+          detail={formatTimestamp(challenge.startDate)}
         />
         <ListRow
           icon="trophy-outline"
           title="Finish line"
-          detail={formatMoment(createTimestamp(getChallengeEndTime(challenge)))}
+          detail={formatTimestamp(createTimestamp(getChallengeEndTime(challenge)))}
         />
       </ListGroup>
       <Button label="Cancel challenge" variant="outlined" isCompact onPress={cancelChallenge} />

@@ -14,6 +14,7 @@ import { isAlcoholic } from '../../domain/alcohol';
 import { filterByType, getDefaultEntryTimestamp, sumGrams } from '../../domain/entries';
 import { useDrinkingDate } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useRunningEventId } from '../../hooks/useRunningEventId';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
 import { formatCount, formatDate } from '../../lib/text';
 import { getDayQuery } from '../../store/historyQueries';
@@ -23,6 +24,9 @@ export function DayScreen({ route, navigation }) {
   const formatter = useFormatter();
   const query = useStoredQuery(getDayQuery, date);
   const at = date === useDrinkingDate() ? null : getDefaultEntryTimestamp(date);
+
+  const runningEventId = useRunningEventId();
+  const eventId = at === null ? runningEventId : null;
 
   function renderDay({ events, entries }) {
     return (
@@ -62,7 +66,7 @@ export function DayScreen({ route, navigation }) {
         <Button
           label="Add to this day"
           icon="add"
-          onPress={() => navigation.navigate('EntryEditor', { eventId: null, at })}
+          onPress={() => navigation.navigate('EntryEditor', { eventId, at })}
         />
       }
     >

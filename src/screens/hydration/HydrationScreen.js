@@ -21,7 +21,8 @@ import { convertFromMl } from '../../domain/volume';
 import { useCalendarDate } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useAppState, useSettings } from '../../hooks/useRuntime';
+import { useRunningEventId } from '../../hooks/useRunningEventId';
+import { useSettings } from '../../hooks/useRuntime';
 import { useStoredQuery } from '../../hooks/useStoredQuery';
 import { getWaterSizesMl } from '../../lib/servings';
 import { formatDate } from '../../lib/text';
@@ -32,7 +33,7 @@ function HydrationOverview({ today, weekDays, streakDays, entries }) {
   const formatter = useFormatter();
   const isNarrow = useIsNarrow();
   const { volumeUnit } = useSettings();
-  const eventId = useAppState((state) => state.activeRecord?.event.id ?? null);
+  const eventId = useRunningEventId();
   const bars = weekDays.map(({ date, consumedMl, targetMl }) => ({
     label: formatDate(date, 'EEEEE'),
     value: convertFromMl(consumedMl, volumeUnit),
@@ -43,7 +44,7 @@ function HydrationOverview({ today, weekDays, streakDays, entries }) {
     <>
       <LeadCard tone="water">
         <Row gap="lg">
-          <Glass share={today.consumedMl / today.targetMl} />
+          <Glass ratio={today.consumedMl / today.targetMl} />
           <Column gap="xs" isFlexible>
             <Text variant="eyebrow" color="water">
               {isTargetMet(today) ? 'Target reached' : 'So far today'}

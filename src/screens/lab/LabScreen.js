@@ -44,6 +44,17 @@ export function LabScreen() {
   const { control } = form;
   const isSwitchedOn = useWatch({ control, name: 'labBacOn' });
 
+  /** A typed number keeps its digits in the new unit; the stored weight is converted. */
+  function changeWeightUnit(weightUnit) {
+    const getStoredText = (unit) =>
+      getLabFormValues({ ...settings, weightUnit: unit }, formatter).weight;
+    const values = form.getValues();
+    if (values.weight === getStoredText(values.weightUnit)) {
+      form.setValue('weight', getStoredText(weightUnit));
+    }
+    form.setValue('weightUnit', weightUnit, { shouldDirty: true });
+  }
+
   // The screen stays open after saving, because it shows the result.
   const saveSettings = form.handleSubmit(async (changes) => {
     if (!(await actions.updateSettings(changes)).ok) return;
@@ -90,6 +101,7 @@ export function LabScreen() {
             name="weightUnit"
             component={SegmentedControl}
             options={WEIGHT_UNIT_OPTIONS}
+            onChange={changeWeightUnit}
           />
           <FormField
             control={control}

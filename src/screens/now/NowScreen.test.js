@@ -5,6 +5,7 @@ import { failStorageCalls } from '../../../dev/testing/createTestApp';
 import {
   emitLayout,
   expectText,
+  fillField,
   pressButtons,
   pressByRole,
   renderApp,
@@ -136,4 +137,12 @@ test('the next-morning rating is asked once', async () => {
   });
   await pressByRole('radio', 'Next morning: 4 stars');
   expect(screen.queryByText('How do you feel today?')).toBeNull();
+});
+
+test('the active event can be renamed', async () => {
+  await renderWithEvent();
+  await pressButtons('Edit title and times');
+  await fillField('Title', 'Quiz final');
+  await pressButtons('Save');
+  await expectText('Quiz final');
 });

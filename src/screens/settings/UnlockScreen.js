@@ -50,7 +50,7 @@ export function UnlockScreen({ route, navigation }) {
   const [result, setResult] = useState(null);
   const isPending = result === 'pending';
 
-  async function contactStore(requestResult) {
+  async function runBillingRequest(requestResult) {
     setResult('pending');
     const { value } = await requestResult();
     if (value === 'paid') haptics.playEffect('success');
@@ -67,13 +67,13 @@ export function UnlockScreen({ route, navigation }) {
         variant="plain"
         isCompact
         disabled={isPending}
-        onPress={() => contactStore(actions.restoreUnlock)}
+        onPress={() => runBillingRequest(actions.restoreUnlock)}
       />
       <Button
         label={isPending ? 'Contacting the store…' : 'Unlock'}
         icon="sparkles"
         disabled={isPending}
-        onPress={() => contactStore(actions.purchaseUnlock)}
+        onPress={() => runBillingRequest(actions.purchaseUnlock)}
       />
     </>
   );

@@ -20,8 +20,8 @@ export function useTransfer() {
     actions.showToast({ message: 'One moment, nearly done' }),
   );
 
-  function reportProgress(share) {
-    setProgress(share);
+  function reportProgress(ratio) {
+    setProgress(ratio);
     return waitForFrame();
   }
 

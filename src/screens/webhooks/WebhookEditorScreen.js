@@ -64,7 +64,7 @@ export function WebhookEditorScreen({ route }) {
 
   const sendTest = form.handleSubmit(async (validValues) => {
     setTestResult(null);
-    setTestResult((await actions.sendTestWebhook(validValues)).value);
+    setTestResult((await actions.sendTestWebhook({ ...validValues, id: webhook.id })).value);
   });
 
   const footer = (

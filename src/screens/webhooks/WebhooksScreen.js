@@ -11,6 +11,7 @@ import {
 import { UndeliveredAlerts } from '../../components/webhooks/UndeliveredAlerts';
 import { getUrlHost } from '../../domain/webhookRequest';
 import { useAppState } from '../../hooks/useRuntime';
+import { joinDetails } from '../../lib/text';
 import { getWebhookStatus, WEBHOOK_CAVEAT } from '../../lib/webhookText';
 
 export function WebhooksScreen({ navigation }) {
@@ -44,7 +45,7 @@ export function WebhooksScreen({ navigation }) {
               key={webhook.id}
               icon="paper-plane-outline"
               title={webhook.name}
-              detail={webhook.url && getUrlHost(webhook.url)}
+              detail={joinDetails([webhook.method, webhook.url && getUrlHost(webhook.url)])}
               trailing={<Pill {...getWebhookStatus(webhook, deliveries)} />}
               onPress={() => navigation.navigate('WebhookEditor', { webhook })}
             />
