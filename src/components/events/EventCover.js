@@ -8,7 +8,7 @@ import { PALETTES } from '../../theme/palettes';
 import { PaletteContext, useThemeName } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
 import { Photo } from '../photos/Photo';
-import { Cat, Column, LeadCard, Pill, Row, Text, Touchable } from '../ui';
+import { Cat, Column, LeadCard, Pill, Row, Text, Touchable, WrappingTitle } from '../ui';
 
 const SHADE_COLORS = ['#00000000', '#000000B0', '#000000E0'];
 
@@ -19,9 +19,7 @@ function CoverText({ summary }) {
       <Text variant="eyebrow" color="onPrimaryContainer">
         {formatDate(summary.date, 'EEE d MMMM yyyy')}
       </Text>
-      <Text role="heading" variant="title">
-        {summary.title}
-      </Text>
+      <WrappingTitle>{summary.title}</WrappingTitle>
       <Text color="foregroundSecondary">
         {formatTime(summary.startedAt)} to {formatTime(summary.endedAt)}
       </Text>

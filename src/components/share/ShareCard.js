@@ -12,7 +12,7 @@ import { applyOpacity, radii, spacing } from '../../theme/tokens';
 import { RatingSummary } from '../events/RatingSummary';
 import { Photo } from '../photos/Photo';
 import { Sticker } from '../stickers/Sticker';
-import { Cat, Column, Divider, Figures, Icon, MainFigure, Row, Text } from '../ui';
+import { Cat, Column, Divider, Figures, Icon, MainFigure, Row, Text, WrappingTitle } from '../ui';
 
 function Glow() {
   const { primary } = useColors();
@@ -64,7 +64,7 @@ function CardBody({ content, stickerId, onPhotoSettled, ...viewProps }) {
               {date}
             </Text>
           )}
-          <Text variant="title">{title ?? 'I’ve landed'}</Text>
+          <WrappingTitle>{title ?? 'I’ve landed'}</WrappingTitle>
         </Column>
         {stickerId ? <Sticker stickerId={stickerId} size={96} /> : <Cat mood="happy" size={76} />}
       </Row>

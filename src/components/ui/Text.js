@@ -36,3 +36,14 @@ const styles = StyleSheet.create({
   base: { flexShrink: 1 },
   centered: { textAlign: 'center' },
 });
+
+const MAX_LARGE_TITLE_LENGTH = 24;
+
+/** Shows a user's title in full, at a smaller size if it is long. */
+export function WrappingTitle({ children }) {
+  return (
+    <Text role="heading" variant={children.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
+      {children}
+    </Text>
+  );
+}

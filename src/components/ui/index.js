@@ -29,6 +29,6 @@ export { RatingField, Stars } from './Stars';
 export { EmptyState, LoadErrorNotice, QueryView, Skeleton } from './States';
 export { NumberField, Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
-export { Text } from './Text';
+export { Text, WrappingTitle } from './Text';
 export { TextBox, TextField } from './TextField';
 export { Touchable } from './Touchable';
