@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { MS_PER_MINUTE } from '../domain/dates';
+import { floorToMinute, MS_PER_MINUTE } from '../domain/dates';
 import { runInBackground } from './backgroundTasks';
 import { refreshPaidStatus } from './billing';
 import { getNow } from './contextHelpers';
@@ -10,7 +10,7 @@ import { cancelAllTimers, cancelTimer, setTimer } from './timers';
 import { processWebhookQueue } from './webhooks/processWebhookQueue';
 
 function handleMinuteTick(context) {
-  const dueAt = (Math.floor(getNow(context) / MS_PER_MINUTE) + 1) * MS_PER_MINUTE;
+  const dueAt = floorToMinute(getNow(context)) + MS_PER_MINUTE;
   setTimer(context, { name: 'minuteTick', dueAt }, () => {
     runInBackground(context, handleMinuteTick(context));
   });

@@ -3,7 +3,7 @@ import { createTimestamp, MS_PER_MINUTE } from './dates';
 import { filterByType, findLatestEntry, sumGrams } from './entries';
 import { getInactiveTime } from './events';
 import { EPSILON, roundHalfUp } from './numbers';
-import { calculateConsumedUnits, calculatePace, exceedsLimit, getPaceStatus } from './pace';
+import { calculateConsumedUnits, calculatePace, getPaceStatus, isRecordOverLimit } from './pace';
 
 export function isLimitAlert({ kind }) {
   return kind === 'near_limit' || kind === 'over_limit';
@@ -16,10 +16,9 @@ function listUnfiredAlerts(event) {
 }
 
 function isLimitConditionMet(alert, record) {
-  const coPilot = record.event.coPilotSnapshot;
-  const consumedUnits = calculateConsumedUnits(record);
-  if (alert.kind === 'over_limit') return exceedsLimit(coPilot, consumedUnits);
-  return roundHalfUp(consumedUnits) + EPSILON >= (coPilot.limitUnits * alert.thresholdValue) / 100;
+  if (alert.kind === 'over_limit') return isRecordOverLimit(record);
+  const thresholdUnits = (record.event.coPilotSnapshot.limitUnits * alert.thresholdValue) / 100;
+  return roundHalfUp(calculateConsumedUnits(record)) + EPSILON >= thresholdUnits;
 }
 
 function getDueTime(alert, { event, entries }) {

@@ -31,9 +31,14 @@ export function getWallClockTime(timestamp) {
  * in another time zone its offset is kept, so that an edit after travel does not shift it.
  */
 export function replaceWallClockTime(timestamp, clockTime) {
-  const localTimestamp = createTimestamp(Math.floor(clockTime / MS_PER_MINUTE) * MS_PER_MINUTE);
+  const localTimestamp = createTimestamp(floorToMinute(clockTime));
   const isLocal = getOffset(createTimestamp(Date.parse(timestamp))) === getOffset(timestamp);
   return isLocal ? localTimestamp : localTimestamp.slice(0, 23) + getOffset(timestamp);
+}
+
+/** Returns epoch milliseconds. */
+export function floorToMinute(instant) {
+  return Math.floor(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
 export function getCalendarDate(timestamp) {

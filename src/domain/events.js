@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import { calculateMean } from './collections';
 import { createCoPilotSnapshot } from './coPilots';
-import { createTimestamp, getDrinkingDate, MS_PER_HOUR, MS_PER_MINUTE, shiftDate } from './dates';
+import { createTimestamp, floorToMinute, getDrinkingDate, MS_PER_HOUR, shiftDate } from './dates';
 import { filterByType, findLatestEntry } from './entries';
 
 export const MAX_BACKDATE_HOURS = 12;
@@ -96,8 +96,7 @@ export function isGuessCorrect({ event, entries }) {
 }
 
 /** Pickers have no seconds, so picked times are compared by the minute that they show. */
-const parseMinuteStart = (timestamp) =>
-  Math.floor(Date.parse(timestamp) / MS_PER_MINUTE) * MS_PER_MINUTE;
+const parseMinuteStart = (timestamp) => floorToMinute(Date.parse(timestamp));
 
 /** The find...Error functions return an error code, or null for valid input. */
 export function findStartTimeError({ startedAt, now }) {

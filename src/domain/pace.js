@@ -23,8 +23,12 @@ export function calculateConsumedUnits({ event, entries }) {
 }
 
 /** Compares the total as displayed (one decimal), so that "5.0 of 5" is never over the limit. */
-export function exceedsLimit(coPilot, consumedUnits) {
+function exceedsLimit(coPilot, consumedUnits) {
   return roundHalfUp(consumedUnits) > coPilot.limitUnits;
+}
+
+export function isRecordOverLimit(record) {
+  return exceedsLimit(record.event.coPilotSnapshot, calculateConsumedUnits(record));
 }
 
 function getPaceColor(coPilot, consumedUnits, elapsedMinutes) {

@@ -2,7 +2,7 @@ import { isAlcoholic } from './alcohol';
 import { getCalendarDate, getDrinkingDate, getMinutesSince, getMonth } from './dates';
 import { filterByType, sumGrams } from './entries';
 import { isGuessCorrect } from './events';
-import { calculateConsumedUnits, exceedsLimit, listPaceSegments } from './pace';
+import { isRecordOverLimit, listPaceSegments } from './pace';
 
 const ON_TIME_TOLERANCE_MINUTES = 15;
 
@@ -20,7 +20,7 @@ export function summarizeEvent(record) {
     drinkCount: filterByType(entries, 'drink').length,
     waterCount: filterByType(entries, 'water').length,
     foodCount: filterByType(entries, 'food').length,
-    isWithinLimit: !exceedsLimit(event.coPilotSnapshot, calculateConsumedUnits(record)),
+    isWithinLimit: !isRecordOverLimit(record),
     isGuessCorrect: isGuessCorrect(record),
     isOnTime:
       event.plannedEndAt !== null &&

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { canAddItem, FREE_LIMITS } from '../domain/freeTier';
 import { useAppState } from './useRuntime';
 
-/** `listName` is 'presets' or 'coPilots'. `openEditor` shows the unlock prompt when the list is full. */
+/** `listName` is a key of FREE_LIMITS. `openEditor` shows the unlock prompt when the list is full. */
 export function useFreeLimit(listName, editorScreenName) {
   const navigation = useNavigation();
   const canAdd = useAppState((state) => canAddItem(state, listName));

@@ -1,5 +1,5 @@
 // Reads that combine summaries and records. None of them may run inside the write queue.
-import { createTimestamp, getMonth, listDates, shiftDate } from '../domain/dates';
+import { createTimestamp, getCalendarDate, getMonth, listDates, shiftDate } from '../domain/dates';
 import { sortEntries } from '../domain/entries';
 import { findBreakingEntry, getChallengeCloseMs } from '../domain/soberChallenge';
 import { listDaySummaries } from '../domain/stats';
@@ -31,8 +31,8 @@ export async function readEntriesCovering(storage, dates) {
 
 async function readBreakingEntries(storage, challenge) {
   // Two days of margin cover the 06:00 boundary and entries logged in another time zone.
-  const firstDate = shiftDate(challenge.startDate.slice(0, 10), -2);
-  const lastDate = shiftDate(createTimestamp(getChallengeCloseMs(challenge)).slice(0, 10), 2);
+  const firstDate = shiftDate(getCalendarDate(challenge.startDate), -2);
+  const lastDate = shiftDate(getCalendarDate(createTimestamp(getChallengeCloseMs(challenge))), 2);
   const days = await readDaySummaries(storage, listDates(firstDate, lastDate));
 
   for (const day of days.filter(({ alcoholicDrinkCount }) => alcoholicDrinkCount > 0)) {

@@ -64,7 +64,7 @@ export function getHistoryQuery(storage, typedText = '') {
   return {
     queryKey: ['history', searchText],
     queryFn: ({ pageParam }) => readHistoryPage(storage, pageParam, searchText),
-    // Every typed prefix is a query of its own, so search results are not kept.
+    // Every typed prefix is a query of its own, so unused search results expire.
     gcTime: searchText === '' ? Infinity : 30 * MS_PER_MINUTE,
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextMonth,

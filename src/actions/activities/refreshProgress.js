@@ -6,7 +6,7 @@ import {
 } from '../../domain/achievements';
 import { getCalendarDate, getDrinkingDate, listDates, shiftDate } from '../../domain/dates';
 import { calculateProgress } from '../../domain/progress';
-import { describeChallenge, getChallengeEndTime } from '../../domain/soberChallenge';
+import { getChallengeEndTime, getChallengeState } from '../../domain/soberChallenge';
 import { readChallengeRecords, readDaySummaries } from '../../storage/historyReads';
 import { getNow, getTimestamp } from '../contextHelpers';
 
@@ -17,7 +17,7 @@ async function readLongestWonChallenge({ storage }, now) {
     .sort((first, second) => second.targetDays - first.targetDays);
   for (const challenge of finishedChallenges) {
     const [record] = await readChallengeRecords(storage, [challenge]);
-    if (describeChallenge({ ...record, now }).state === 'won') return challenge;
+    if (getChallengeState({ ...record, now }) === 'won') return challenge;
   }
   return null;
 }

@@ -86,7 +86,7 @@ async function listImportWrites(context, { data, photos }) {
   ];
 }
 
-/** Merges a backup from `pickBackup`. It removes nothing, so an interrupted import can be repeated. */
+/** Merges a backup from `pickBackup`. Each write is repeatable, also after an interruption. */
 export function importBackup(context, backup, onProgress) {
   return runMutation(context, async () => {
     const { storage, store } = context;

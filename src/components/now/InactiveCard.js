@@ -1,5 +1,5 @@
 import { getLastActivityTimestamp } from '../../domain/events';
-import { calculateConsumedUnits, exceedsLimit } from '../../domain/pace';
+import { isRecordOverLimit } from '../../domain/pace';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeTotalOfLimit } from '../../lib/eventText';
 import { PACE_STATUS_LABELS } from '../../lib/labels';
@@ -8,7 +8,7 @@ import { Button, Cat, Column, LeadCard, Pill, Text } from '../ui';
 
 export function InactiveCard({ record, message, onEnd }) {
   const formatter = useFormatter();
-  const isOverLimit = exceedsLimit(record.event.coPilotSnapshot, calculateConsumedUnits(record));
+  const isOverLimit = isRecordOverLimit(record);
   const tone = isOverLimit ? 'red' : 'neutral';
   return (
     <LeadCard tone={tone}>

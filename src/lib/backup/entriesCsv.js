@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { getCalendarDate } from '../../domain/dates';
 import { roundHalfUp } from '../../domain/numbers';
 
 const COLUMNS = [
@@ -24,7 +25,7 @@ export const CSV_HEADER = `\uFEFF${COLUMNS.join(',')}${LINE_END}`;
 /** `eventTitles` maps event ids to titles. */
 export function formatCsvRows(entries, eventTitles) {
   const rows = entries.map((entry) => [
-    entry.at.slice(0, 10),
+    getCalendarDate(entry.at),
     entry.at.slice(11, 16),
     eventTitles.get(entry.eventId),
     entry.type,
