@@ -40,12 +40,11 @@ export function listPendingTimedAlerts(record) {
 }
 
 /** Captures the alert and the figures at `firedTime`, so that a later message states them. */
-function createFiredAlert(alert, record, { firedTime, entryId = null, holdUntil = null }) {
+function createFiredAlert(alert, record, { firedTime, holdUntil = null }) {
   return {
     id: `${record.event.id}_${alert.id}_${firedTime.getTime()}`,
     alert,
     firedAt: createTimestamp(firedTime),
-    entryId,
     holdUntil,
     consumedGrams: sumGrams(record.entries),
     status: getPaceStatus(calculatePace({ ...record, now: firedTime })),
@@ -58,7 +57,7 @@ export function fireDueTimedAlerts(record, now) {
     .map(({ alert, dueTime }) => createFiredAlert(alert, record, { firedTime: dueTime }));
 }
 
-/** `cause` is `{ firedTime, entryId, holdUntil }`; webhooks wait for the `holdUntil` timestamp. */
+/** `cause` is `{ firedTime, holdUntil }`; webhooks wait for the `holdUntil` timestamp. */
 export function fireLimitAlerts(record, cause) {
   if (record.event.state !== 'active') return [];
   return listUnfiredAlerts(record.event)

@@ -5,7 +5,6 @@ const meetsMinimumDuration = (event) => event.durationMinutes >= 60;
 
 /** Each total counts the event summaries that match its predicate. */
 const PREDICATES = {
-  eventCount: () => true,
   withinLimitCount: (event) => event.isWithinLimit,
   correctGuessCount: (event) => event.isGuessCorrect,
   onTimeCount: (event) => event.isOnTime,

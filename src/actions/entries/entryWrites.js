@@ -26,11 +26,7 @@ export function saveEventEntry(context, previousRecord, { entry, holdUntil = nul
     event: extendEventSpan(previousRecord.event, entry),
     entries: upsertById(previousRecord.entries, entry),
   };
-  return saveRecordWithAlerts(
-    context,
-    { record, previousRecord },
-    { entryId: entry.id, holdUntil },
-  );
+  return saveRecordWithAlerts(context, { record, previousRecord }, holdUntil);
 }
 
 export function saveSingleEntry(context, entry, previousEntry = null) {

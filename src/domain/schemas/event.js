@@ -25,7 +25,6 @@ const firedAlertSchema = z.object({
   id: idSchema,
   alert: alertSchema,
   firedAt: timestampSchema,
-  entryId: idSchema.nullable(),
   holdUntil: timestampSchema.nullable(),
   consumedGrams: z.number().min(0),
   status: z.enum(['green', 'yellow', 'red', 'overLimit']),
